@@ -1,0 +1,5 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+
+async def load_default_services(session: AsyncSession) -> None:
+    raise NotImplementedError

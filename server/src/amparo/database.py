@@ -1,0 +1,137 @@
+"""The connection pool, the ORM base class and the two ways to reach the database."""
+
+import asyncio
+import enum
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID, uuid4
+
+from fastapi import Depends
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, Numeric, Text
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from amparo.clock import get_current_time
+from amparo.settings import get_settings
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 10
+
+Result = TypeVar("Result")
+Executor = AsyncConnection | AsyncSession
+"""What a read needs. It may run on an autocommit connection or inside a write's transaction."""
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(14, 2),
+        enum.StrEnum: Enum(
+            enum.StrEnum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class Database:
+    """The process's engines. They are available inside `open()`."""
+
+    _autocommit_engine: AsyncEngine
+    _transaction_engine: AsyncEngine
+
+    @asynccontextmanager
+    async def open(self, *, pooled: bool = True) -> AsyncIterator[None]:
+        settings = get_settings()
+        pool_options: dict[str, Any] = (
+            {
+                "pool_size": settings.database_pool_size,
+                "max_overflow": 0,
+                "pool_timeout": POOL_TIMEOUT_SECONDS,
+            }
+            if pooled
+            else {"poolclass": NullPool}
+        )
+        engine = create_async_engine(
+            settings.build_database_url("asyncpg"),
+            isolation_level="AUTOCOMMIT",
+            hide_parameters=True,
+            connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+            **pool_options,
+        )
+        self._autocommit_engine = engine
+        self._transaction_engine = engine.execution_options(isolation_level="READ COMMITTED")
+        try:
+            yield
+        finally:
+            await engine.dispose()
+
+    def connect(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Check out an autocommit connection."""
+        return self._autocommit_engine.connect()
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncSession]:
+        """Open a transaction that commits on exit. It checks out a connection on first use."""
+        async with (
+            AsyncSession(self._transaction_engine, expire_on_commit=False) as session,
+            session.begin(),
+        ):
+            yield session
+
+
+database = Database()
+
+
+async def provide_read_connection() -> AsyncIterator[AsyncConnection]:
+    async with database.connect() as connection:
+        yield connection
+
+
+async def provide_transaction() -> AsyncIterator[AsyncSession]:
+    async with database.begin() as session:
+        yield session
+
+
+# scope="function" commits and releases the connection before the response is sent.
+# Declare the caller before ReadConnection in a route: authentication needs a connection of its
+# own, and waiting for one while holding another can deadlock the pool.
+ReadConnection = Annotated[AsyncConnection, Depends(provide_read_connection, scope="function")]
+Transaction = Annotated[AsyncSession, Depends(provide_transaction, scope="function")]
+
+
+def run_with_database(operation: Callable[[], Awaitable[Result]]) -> Result:
+    """Run `operation` from synchronous code: a Celery task or a command."""
+
+    async def run_operation() -> Result:
+        async with database.open(pooled=False):
+            return await operation()
+
+    return asyncio.run(run_operation())
+
+
+def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
+    """Run `operation` in one transaction from synchronous code."""
+
+    async def run_operation() -> Result:
+        async with database.begin() as session:
+            return await operation(session)
+
+    return run_with_database(run_operation)

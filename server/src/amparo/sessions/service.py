@@ -1,0 +1,84 @@
+"""Session lifetime. A token is a JWT that names a row of user_sessions."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from jose import JWTError, jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amparo.clock import get_current_time
+from amparo.database import Executor
+from amparo.errors import UnauthenticatedError
+from amparo.sessions.models import UserSession
+from amparo.sessions.schemas import SessionGrant
+from amparo.settings import get_settings
+
+IDLE_TIMEOUT = timedelta(minutes=15)
+MAX_SESSION_AGE = timedelta(hours=12)
+ACTIVITY_WRITE_INTERVAL = timedelta(seconds=30)
+TOKEN_ALGORITHM = "HS256"
+
+SELECT_SESSION = select(
+    UserSession.user_id, UserSession.last_active_at, UserSession.expires_at
+).where(UserSession.id == bindparam("session_id"))
+UPDATE_ACTIVITY = (
+    update(UserSession)
+    .where(UserSession.id == bindparam("session_id"))
+    .values(last_active_at=bindparam("now"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID  # Also the InsuredPerson's id.
+    session_id: UUID
+    last_active_at: datetime
+
+
+async def open_session(session: AsyncSession, *, user_id: UUID, device_name: str) -> SessionGrant:
+    user_session = UserSession(
+        id=uuid4(),
+        user_id=user_id,
+        device_name=device_name,
+        expires_at=get_current_time() + MAX_SESSION_AGE,
+    )
+    session.add(user_session)
+    await session.flush()
+    signing_key = get_settings().signing_key.get_secret_value()
+    token = jwt.encode({"sid": str(user_session.id)}, signing_key, TOKEN_ALGORITHM)
+    return SessionGrant(token=token, user_id=user_id)
+
+
+def decode_session_id(token: str) -> UUID:
+    signing_key = get_settings().signing_key.get_secret_value()
+    try:
+        return UUID(jwt.decode(token, signing_key, [TOKEN_ALGORITHM])["sid"])
+    except (JWTError, KeyError, ValueError) as error:
+        raise UnauthenticatedError("Bearer token is not a session token") from error
+
+
+async def load_caller(executor: Executor, *, session_id: UUID) -> Caller:
+    """Return the owner of a live session, without counting this as activity."""
+    row = (await executor.execute(SELECT_SESSION, {"session_id": session_id})).first()
+    now = get_current_time()
+    if row is None or now >= min(row.expires_at, row.last_active_at + IDLE_TIMEOUT):
+        raise UnauthenticatedError("Session has ended")
+    return Caller(row.user_id, session_id, row.last_active_at)
+
+
+async def record_activity(executor: Executor, *, caller: Caller) -> None:
+    now = get_current_time()
+    if now - caller.last_active_at >= ACTIVITY_WRITE_INTERVAL:
+        await executor.execute(UPDATE_ACTIVITY, {"session_id": caller.session_id, "now": now})
+
+
+async def end_sessions(
+    session: AsyncSession, *, user_id: UUID, except_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user_id, UserSession.id != except_session_id
+        )
+    )

@@ -1,0 +1,31 @@
+from datetime import timedelta
+
+import pytest
+
+from amparo.clock import get_current_time
+from amparo.database import database
+from amparo.errors import UnauthenticatedError
+from amparo.sessions.service import decode_session_id, load_caller
+from tests.support.factories import sign_in_user
+
+
+async def load_caller_by_token(token):
+    async with database.connect() as connection:
+        return await load_caller(connection, session_id=decode_session_id(token))
+
+
+async def test_session_survives_14_idle_minutes(user, time_machine):
+    token = await sign_in_user(user)
+    time_machine.move_to(get_current_time() + timedelta(minutes=14))
+
+    caller = await load_caller_by_token(token)
+
+    assert caller.user_id == user.id
+
+
+async def test_session_ends_after_16_idle_minutes(user, time_machine):
+    token = await sign_in_user(user)
+    time_machine.move_to(get_current_time() + timedelta(minutes=16))
+
+    with pytest.raises(UnauthenticatedError):
+        await load_caller_by_token(token)
