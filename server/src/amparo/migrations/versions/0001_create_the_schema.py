@@ -1,0 +1,375 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE SEQUENCE protocol_sequence MAXVALUE 99999999 CYCLE")
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_name", sa.Text(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_at_id"), "audit_entries", ["at", "id"], unique=False)
+    op.create_table(
+        "insured_persons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("cpf", sa.Text(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("social_name", sa.Text(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum("female", "male", name="sex", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("mother_name", sa.Text(), nullable=True),
+        sa.Column(
+            "birth_state",
+            sa.Enum(
+                "AC",
+                "AL",
+                "AM",
+                "AP",
+                "BA",
+                "CE",
+                "DF",
+                "ES",
+                "GO",
+                "MA",
+                "MG",
+                "MS",
+                "MT",
+                "PA",
+                "PB",
+                "PE",
+                "PI",
+                "PR",
+                "RJ",
+                "RN",
+                "RO",
+                "RR",
+                "RS",
+                "SC",
+                "SE",
+                "SP",
+                "TO",
+                name="statecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_insured_persons")),
+        sa.UniqueConstraint("cpf", name=op.f("uq_insured_persons_cpf")),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("arguments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
+    op.create_table(
+        "operator_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_operator_keys_key_hash")),
+        sa.UniqueConstraint("name", name=op.f("uq_operator_keys_name")),
+    )
+    op.create_table(
+        "service_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "benefits",
+                "retirement",
+                "statements",
+                "medical_assessment",
+                "registration",
+                "other",
+                name="servicecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("form_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("requires_assessment", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_types")),
+        sa.UniqueConstraint("code", name=op.f("uq_service_types_code")),
+    )
+    op.create_table(
+        "throttle_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_index(
+        op.f("ix_throttle_counters_expires_at"), "throttle_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "contribution_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("employer_name", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "employee",
+                "self-employed",
+                "optional",
+                "domestic",
+                name="contributioncategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("monthly_base", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("indicator", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "end_date >= start_date", name=op.f("ck_contribution_periods_end_not_before_start")
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_contribution_periods_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contribution_periods")),
+        sa.UniqueConstraint("source_id", name=op.f("uq_contribution_periods_source_id")),
+    )
+    op.create_index(
+        op.f("ix_contribution_periods_person_id"),
+        "contribution_periods",
+        ["person_id"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "status_changed",
+                "message_added",
+                "deadline_extended",
+                "assessment_rescheduled",
+                "assessment_cancelled",
+                "assessment_reminder",
+                "requirement_reminder",
+                "ombudsman_answered",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("protocol", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "in_analysis",
+                "pending_requirement",
+                "assessment_scheduled",
+                "approved",
+                "denied",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_notifications_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_person_id_created_at_id"),
+        "notifications",
+        ["person_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "service_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("protocol", sa.Text(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("service_type_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "in_analysis",
+                "pending_requirement",
+                "assessment_scheduled",
+                "approved",
+                "denied",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "contact_preference",
+            sa.Enum(
+                "app", "email", "phone", name="contactpreference", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("requirement_due_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_service_requests_person_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_type_id"],
+            ["service_types.id"],
+            name=op.f("fk_service_requests_service_type_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_requests")),
+        sa.UniqueConstraint("protocol", name=op.f("uq_service_requests_protocol")),
+    )
+    op.create_index(
+        op.f("ix_service_requests_person_id_updated_at_id"),
+        "service_requests",
+        ["person_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["insured_persons.id"], name=op.f("fk_users_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "path", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "request_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "status_changed",
+                "message_added",
+                "documents_sent",
+                "deadline_extended",
+                "assessment_rescheduled",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "in_analysis",
+                "pending_requirement",
+                "assessment_scheduled",
+                "approved",
+                "denied",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "author",
+            sa.Enum("user", "operator", "system", name="eventauthor", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_request_events_request_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_events")),
+    )
+    op.create_index(
+        op.f("ix_request_events_request_id"), "request_events", ["request_id"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
