@@ -31,7 +31,7 @@ class IdempotencyScope:
                 insert(IdempotencyRecord)
                 .values(user_id=self.user_id, path=self.path, key=self.key)
                 .on_conflict_do_update(
-                    constraint=IdempotencyRecord.__table__.primary_key, set_={"key": self.key}
+                    index_elements=["user_id", "path", "key"], set_={"key": self.key}
                 )
                 .returning(IdempotencyRecord)
             )
