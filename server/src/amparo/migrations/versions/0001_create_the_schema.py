@@ -169,6 +169,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "identity_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("fact_key", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("options", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("correct_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_identity_questions_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identity_questions")),
+        sa.UniqueConstraint(
+            "person_id", "fact_key", name=op.f("uq_identity_questions_person_id_fact_key")
+        ),
+    )
+    op.create_table(
+        "identity_verifications",
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("answered_set_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("question_set_id", sa.Uuid(), nullable=True),
+        sa.Column("question_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("question_set_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_identity_verifications_person_id")
+        ),
+        sa.PrimaryKeyConstraint("person_id", name=op.f("pk_identity_verifications")),
+        sa.UniqueConstraint(
+            "question_set_id", name=op.f("uq_identity_verifications_question_set_id")
+        ),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("person_id", sa.Uuid(), nullable=False),
@@ -218,6 +251,37 @@ def upgrade() -> None:
         op.f("ix_notifications_person_id_created_at_id"),
         "notifications",
         ["person_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "registration_codes",
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_registration_codes_person_id")
+        ),
+        sa.PrimaryKeyConstraint("person_id", name=op.f("pk_registration_codes")),
+    )
+    op.create_index(
+        op.f("ix_registration_codes_expires_at"), "registration_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "registration_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_registration_tokens_person_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_registration_tokens")),
+    )
+    op.create_index(
+        op.f("ix_registration_tokens_expires_at"),
+        "registration_tokens",
+        ["expires_at"],
         unique=False,
     )
     op.create_table(
@@ -287,6 +351,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "device_credentials",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_device_credentials_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_credentials")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_device_credentials_secret_hash")),
+    )
+    op.create_index(
+        op.f("ix_device_credentials_expires_at"), "device_credentials", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_credentials_user_id"), "device_credentials", ["user_id"], unique=False
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("path", sa.Text(), nullable=False),
@@ -305,6 +393,26 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_created_at"),
         "idempotency_records",
         ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_password_reset_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_reset_codes")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_codes_expires_at"),
+        "password_reset_codes",
+        ["expires_at"],
         unique=False,
     )
     op.create_table(
