@@ -1,8 +1,9 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -44,7 +45,20 @@ class ContactPreference(StrEnum):
 
 class ServiceRequest(Base):
     __tablename__ = "service_requests"
-    __table_args__ = (Index(None, "person_id", "updated_at", "id"),)
+    __table_args__ = (
+        Index(None, "person_id", "updated_at", "id"),
+        Index(
+            None, "requirement_due_date", postgresql_where=text("requirement_due_date IS NOT NULL")
+        ),
+        Index(
+            None, "appealed_request_id", postgresql_where=text("appealed_request_id IS NOT NULL")
+        ),
+        # The operators' queue and its filters.
+        Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
+        Index(None, "service_type_id", "created_at", "id"),
+        Index(None, "contact_preference", "created_at", "id"),
+    )
 
     id: Mapped[PrimaryKey]
     protocol: Mapped[str] = mapped_column(unique=True)
@@ -52,6 +66,10 @@ class ServiceRequest(Base):
     service_type_id: Mapped[UUID] = mapped_column(ForeignKey("service_types.id"))
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.SUBMITTED)
     answers: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
+    # Snapshots, so that later edits to the form or to the periods do not change the request.
+    answer_labels: Mapped[list[dict[str, str]]] = mapped_column(JSONB, default=list)
+    period_review: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    appealed_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("service_requests.id"))
     contact_preference: Mapped[ContactPreference] = mapped_column(default=ContactPreference.APP)
     requirement_due_date: Mapped[date | None]  # Set while the status is pending_requirement.
     created_at: Mapped[CreationTime]
@@ -68,3 +86,16 @@ class RequestEvent(Base):
     message: Mapped[str | None]
     author: Mapped[EventAuthor]
     at: Mapped[CreationTime]
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())  # Orders equal times.
+
+
+class RequestAttachment(Base):
+    __tablename__ = "request_attachments"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(ForeignKey("service_requests.id"), index=True)
+    upload_id: Mapped[UUID] = mapped_column(ForeignKey("uploads.id"), unique=True)
+    field_key: Mapped[str | None]  # The form's photo field; None for a photo sent later.
+    label: Mapped[str | None]
+    sent_at: Mapped[CreationTime]
+    replaced_at: Mapped[datetime | None]  # A replaced photo is kept, outside the limit of 5.

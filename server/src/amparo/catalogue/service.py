@@ -1,0 +1,47 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Row, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amparo.catalogue.models import ServiceType
+from amparo.catalogue.schemas import ServiceTypeDefinition
+from amparo.database import Executor
+from amparo.errors import NotFoundError
+
+ALL_SERVICE_TYPES = select(ServiceType.__table__).order_by(ServiceType.position, ServiceType.code)
+ACTIVE_SERVICE_TYPES = ALL_SERVICE_TYPES.where(ServiceType.active)
+
+
+def build_column_values(definition: ServiceTypeDefinition) -> dict[str, Any]:
+    return definition.model_dump(exclude_computed_fields=True)
+
+
+async def load_service_types(
+    executor: Executor, *, include_inactive: bool
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    statement = ALL_SERVICE_TYPES if include_inactive else ACTIVE_SERVICE_TYPES
+    return (await executor.execute(statement)).all()
+
+
+async def save_service_type(
+    session: AsyncSession, *, code: str, definition: ServiceTypeDefinition
+) -> ServiceType:
+    values = build_column_values(definition)
+    statement = (
+        insert(ServiceType)
+        .values(code=code, **values)
+        .on_conflict_do_update(index_elements=[ServiceType.code], set_=values)
+        .returning(ServiceType)
+    )
+    return (await session.scalars(statement)).one()
+
+
+async def withdraw_service_type(session: AsyncSession, *, code: str) -> ServiceType:
+    """Hide a service from the catalogue. Its existing requests continue."""
+    service_type = await session.scalar(select(ServiceType).where(ServiceType.code == code))
+    if service_type is None:
+        raise NotFoundError(f"Service type {code!r} does not exist")
+    service_type.active = False
+    return service_type

@@ -1,0 +1,62 @@
+"""What operators do to requests, through the API and through the `amparo` command."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amparo.requests.models import EventAuthor, EventKind, ServiceRequest
+from amparo.requests.operator_schemas import DeadlineExtension, StatusMove
+from amparo.requests.transitions import add_request_event, lock_request, move_request
+
+EXTENSION_BATCH_SIZE = 500
+
+
+async def apply_operator_move(session: AsyncSession, *, request_id: UUID, move: StatusMove) -> None:
+    """Move a request as an operator. Every consequence of such a move belongs here."""
+    request = await lock_request(session, request_id=request_id, owner_id=None)
+    await move_request(
+        session,
+        request=request,
+        status=move.status,
+        author=EventAuthor.OPERATOR,
+        message=move.message,
+        due_date=move.due_date,
+    )
+
+
+async def add_operator_message(session: AsyncSession, *, request_id: UUID, message: str) -> None:
+    request = await lock_request(session, request_id=request_id, owner_id=None)
+    await add_request_event(
+        session,
+        request=request,
+        kind=EventKind.MESSAGE_ADDED,
+        author=EventAuthor.OPERATOR,
+        message=message,
+    )
+
+
+async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtension) -> int:
+    """Return the number of requirements extended. Repeating an extension changes nothing."""
+    next_batch = (
+        select(ServiceRequest)
+        .where(
+            ServiceRequest.requirement_due_date >= extension.due_from,
+            ServiceRequest.requirement_due_date < extension.new_due_date,
+        )
+        .limit(EXTENSION_BATCH_SIZE)
+        .with_for_update()
+    )
+    extended_count = 0
+    while requests := (await session.scalars(next_batch)).all():
+        for request in requests:
+            request.requirement_due_date = extension.new_due_date
+            await add_request_event(
+                session,
+                request=request,
+                kind=EventKind.DEADLINE_EXTENDED,
+                author=EventAuthor.OPERATOR,
+                message=extension.message,
+            )
+        extended_count += len(requests)
+    return extended_count
