@@ -114,8 +114,32 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("needed_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("search_terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("estimated_minutes", sa.Integer(), nullable=False),
+        sa.Column(
+            "screen",
+            sa.Enum(
+                "payments_statement",
+                "income_tax_statement",
+                "contribution_statement",
+                "loans_statement",
+                "declaration",
+                "assessment_booking",
+                name="servicescreen",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("form_title", sa.Text(), nullable=True),
         sa.Column("form_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("requires_assessment", sa.Boolean(), nullable=False),
+        sa.Column("requires_period_review", sa.Boolean(), nullable=False),
+        sa.Column("requires_appealed_request", sa.Boolean(), nullable=False),
+        sa.Column("requires_password", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_service_types")),
         sa.UniqueConstraint("code", name=op.f("uq_service_types_code")),
@@ -307,6 +331,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answer_labels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "period_review",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("appealed_request_id", sa.Uuid(), nullable=True),
         sa.Column(
             "contact_preference",
             sa.Enum(
@@ -317,6 +348,11 @@ def upgrade() -> None:
         sa.Column("requirement_due_date", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appealed_request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_service_requests_appealed_request_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["person_id"], ["insured_persons.id"], name=op.f("fk_service_requests_person_id")
         ),
@@ -329,10 +365,71 @@ def upgrade() -> None:
         sa.UniqueConstraint("protocol", name=op.f("uq_service_requests_protocol")),
     )
     op.create_index(
+        op.f("ix_service_requests_appealed_request_id"),
+        "service_requests",
+        ["appealed_request_id"],
+        unique=False,
+        postgresql_where=sa.text("appealed_request_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_requests_contact_preference_created_at_id"),
+        "service_requests",
+        ["contact_preference", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_created_at_id"),
+        "service_requests",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_service_requests_person_id_updated_at_id"),
         "service_requests",
         ["person_id", "updated_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_requirement_due_date"),
+        "service_requests",
+        ["requirement_due_date"],
+        unique=False,
+        postgresql_where=sa.text("requirement_due_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_requests_service_type_id_created_at_id"),
+        "service_requests",
+        ["service_type_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_status_created_at_id"),
+        "service_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("attached", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_uploads_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+        sa.UniqueConstraint(
+            "person_id", "idempotency_key", name=op.f("uq_uploads_person_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_uploads_expires_at"),
+        "uploads",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT attached"),
     )
     op.create_table(
         "users",
@@ -416,6 +513,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "request_attachments",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("field_key", sa.Text(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_request_attachments_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_request_attachments_upload_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_attachments")),
+        sa.UniqueConstraint("upload_id", name=op.f("uq_request_attachments_upload_id")),
+    )
+    op.create_index(
+        op.f("ix_request_attachments_request_id"),
+        "request_attachments",
+        ["request_id"],
+        unique=False,
+    )
+    op.create_table(
         "request_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -456,6 +577,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.ForeignKeyConstraint(
             ["request_id"], ["service_requests.id"], name=op.f("fk_request_events_request_id")
         ),
