@@ -1,0 +1,700 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'requests',
+  'identity',
+  'accounts',
+  'password_reset',
+  'catalogue',
+  'uploads',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listRequests: build.query<ListRequestsApiResponse, ListRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/requests`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['requests'],
+      }),
+      createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests`,
+          method: 'POST',
+          body: queryArg.requestSubmission,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['requests'],
+      }),
+      listOpenRequests: build.query<ListOpenRequestsApiResponse, ListOpenRequestsApiArg>({
+        query: () => ({ url: `/requests/open` }),
+        providesTags: ['requests'],
+      }),
+      getRequest: build.query<GetRequestApiResponse, GetRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}`,
+        }),
+        providesTags: ['requests'],
+      }),
+      cancelRequest: build.mutation<CancelRequestApiResponse, CancelRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['requests'],
+      }),
+      addAttachments: build.mutation<AddAttachmentsApiResponse, AddAttachmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/attachments`,
+          method: 'POST',
+          body: queryArg.documentSubmission,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['requests'],
+      }),
+      checkIdentity: build.mutation<CheckIdentityApiResponse, CheckIdentityApiArg>({
+        query: (queryArg) => ({
+          url: `/identity/check`,
+          method: 'POST',
+          body: queryArg.identityCheckInput,
+        }),
+        invalidatesTags: ['identity'],
+      }),
+      submitIdentityAnswers: build.mutation<
+        SubmitIdentityAnswersApiResponse,
+        SubmitIdentityAnswersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/identity/answers`,
+          method: 'POST',
+          body: queryArg.identityAnswersInput,
+        }),
+        invalidatesTags: ['identity'],
+      }),
+      redeemRegistrationCode: build.mutation<
+        RedeemRegistrationCodeApiResponse,
+        RedeemRegistrationCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/identity/registration-code`,
+          method: 'POST',
+          body: queryArg.registrationCodeInput,
+        }),
+        invalidatesTags: ['identity'],
+      }),
+      createAccount: build.mutation<CreateAccountApiResponse, CreateAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          method: 'POST',
+          body: queryArg.accountInput,
+        }),
+        invalidatesTags: ['accounts'],
+      }),
+      createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions`,
+          method: 'POST',
+          body: queryArg.signInInput,
+        }),
+        invalidatesTags: [],
+      }),
+      deleteCurrentSession: build.mutation<
+        DeleteCurrentSessionApiResponse,
+        DeleteCurrentSessionApiArg
+      >({
+        query: () => ({ url: `/sessions/current`, method: 'DELETE' }),
+        invalidatesTags: [],
+      }),
+      recordSessionActivity: build.mutation<
+        RecordSessionActivityApiResponse,
+        RecordSessionActivityApiArg
+      >({
+        query: () => ({ url: `/sessions/current/activity`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/password-reset`,
+          method: 'POST',
+          body: queryArg.passwordResetInput,
+        }),
+        invalidatesTags: ['password_reset'],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/password-reset/confirmation`,
+          method: 'POST',
+          body: queryArg.passwordResetConfirmation,
+        }),
+        invalidatesTags: ['password_reset'],
+      }),
+      listServiceTypes: build.query<ListServiceTypesApiResponse, ListServiceTypesApiArg>({
+        query: () => ({ url: `/service-types` }),
+        providesTags: ['catalogue'],
+      }),
+      createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
+        query: (queryArg) => ({
+          url: `/uploads`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['uploads'],
+      }),
+      getUpload: build.query<GetUploadApiResponse, GetUploadApiArg>({
+        query: (queryArg) => ({
+          url: `/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: ['uploads'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListRequestsApiResponse = /** status 200 Successful Response */ RequestPage;
+export type ListRequestsApiArg = {
+  status?: RequestStatus | null;
+  /** `nextCursor` of the last page */
+  cursor?: string | null;
+};
+export type CreateRequestApiResponse = /** status 201 Successful Response */ RequestDetail;
+export type CreateRequestApiArg = {
+  'Idempotency-Key': string;
+  requestSubmission: RequestSubmission;
+};
+export type ListOpenRequestsApiResponse = /** status 200 Successful Response */ RequestSummary[];
+export type ListOpenRequestsApiArg = void;
+export type GetRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type GetRequestApiArg = {
+  requestId: string;
+};
+export type CancelRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type CancelRequestApiArg = {
+  requestId: string;
+};
+export type AddAttachmentsApiResponse = /** status 201 Successful Response */ RequestDetail;
+export type AddAttachmentsApiArg = {
+  requestId: string;
+  'Idempotency-Key': string;
+  documentSubmission: DocumentSubmission;
+};
+export type CheckIdentityApiResponse = /** status 200 Successful Response */ QuestionSet;
+export type CheckIdentityApiArg = {
+  identityCheckInput: IdentityCheckInput;
+};
+export type SubmitIdentityAnswersApiResponse =
+  /** status 200 Successful Response */ RegistrationGrant;
+export type SubmitIdentityAnswersApiArg = {
+  identityAnswersInput: IdentityAnswersInput;
+};
+export type RedeemRegistrationCodeApiResponse =
+  /** status 200 Successful Response */ RegistrationGrant;
+export type RedeemRegistrationCodeApiArg = {
+  registrationCodeInput: RegistrationCodeInput;
+};
+export type CreateAccountApiResponse = /** status 201 Successful Response */ SessionGrant;
+export type CreateAccountApiArg = {
+  accountInput: AccountInput;
+};
+export type CreateSessionApiResponse = /** status 201 Successful Response */ SessionGrant;
+export type CreateSessionApiArg = {
+  signInInput: SignInInput;
+};
+export type DeleteCurrentSessionApiResponse = unknown;
+export type DeleteCurrentSessionApiArg = void;
+export type RecordSessionActivityApiResponse = unknown;
+export type RecordSessionActivityApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetInput: PasswordResetInput;
+};
+export type ConfirmPasswordResetApiResponse = unknown;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmation: PasswordResetConfirmation;
+};
+export type ListServiceTypesApiResponse =
+  /** status 200 Successful Response */ ServiceTypeViewRead[];
+export type ListServiceTypesApiArg = void;
+export type CreateUploadApiResponse = /** status 201 Successful Response */ UploadReceipt;
+export type CreateUploadApiArg = {
+  'Idempotency-Key': string;
+  body: {
+    file: Blob;
+  };
+};
+export type GetUploadApiResponse = /** status 200 Successful Response */ Blob;
+export type GetUploadApiArg = {
+  uploadId: string;
+};
+export type ServiceCategory =
+  'benefits' | 'retirement' | 'statements' | 'medical_assessment' | 'registration' | 'other';
+export type RequestStatus =
+  | 'submitted'
+  | 'in_analysis'
+  | 'pending_requirement'
+  | 'assessment_scheduled'
+  | 'approved'
+  | 'denied'
+  | 'cancelled';
+export type RequestSummary = {
+  id: string;
+  protocol: string;
+  serviceCode: string;
+  serviceName: string;
+  serviceCategory: ServiceCategory;
+  requiresAssessment: boolean;
+  status: RequestStatus;
+  requirementDueDate: string | null;
+  createdAt: string;
+  updatedAt: string;
+};
+export type RequestPage = {
+  items: RequestSummary[];
+  nextCursor: string | null;
+};
+export type FieldErrorCode =
+  | 'required'
+  | 'invalid'
+  | 'not_allowed'
+  | 'too_short'
+  | 'too_long'
+  | 'invalid_cpf'
+  | 'invalid_email'
+  | 'invalid_phone'
+  | 'invalid_date'
+  | 'future_date'
+  | 'end_before_start'
+  | 'weak_password';
+export type FieldError = {
+  field: string;
+  code: FieldErrorCode;
+  message: string;
+};
+export type Problem = {
+  status: number;
+  code:
+    | 'account_exists'
+    | 'contact_phone_missing'
+    | 'email_in_use'
+    | 'identity_mismatch'
+    | 'illegal_transition'
+    | 'insufficient_record'
+    | 'internal_error'
+    | 'invalid_fields'
+    | 'invalid_photo'
+    | 'invalid_registration_code'
+    | 'invalid_reset_code'
+    | 'malformed_request'
+    | 'method_not_allowed'
+    | 'not_found'
+    | 'operator_name_taken'
+    | 'payload_too_large'
+    | 'period_review_outdated'
+    | 'questions_expired'
+    | 'registration_expired'
+    | 'registration_locked'
+    | 'request_closed'
+    | 'request_not_denied'
+    | 'retirement_already_requested'
+    | 'service_not_offered'
+    | 'service_unavailable'
+    | 'throttled'
+    | 'too_many_photos'
+    | 'too_many_pixels'
+    | 'unauthenticated'
+    | 'upload_unavailable'
+    | 'wrong_answers'
+    | 'wrong_credentials'
+    | 'wrong_password';
+  title: string;
+  detail: string;
+  fieldErrors?: FieldError[] | null;
+  attemptsLeft?: number | null;
+  unlockAt?: string | null;
+  conflictingId?: string | null;
+};
+export type ContactPreference = 'app' | 'email' | 'phone';
+export type RequirementView = {
+  message: string | null;
+  dueDate: string;
+};
+export type DenialView = {
+  reason: string | null;
+  appealDueDate: string;
+  /** The latest appeal that is not cancelled */
+  appealRequestId: string | null;
+};
+export type EventKind =
+  | 'status_changed'
+  | 'message_added'
+  | 'documents_sent'
+  | 'deadline_extended'
+  | 'assessment_rescheduled';
+export type EventAuthor = 'user' | 'operator' | 'system';
+export type RequestEventView = {
+  id: string;
+  kind: EventKind;
+  status: RequestStatus;
+  message: string | null;
+  author: EventAuthor;
+  at: string;
+};
+export type TextFormat =
+  | 'plain'
+  | 'multiline'
+  | 'cpf'
+  | 'money'
+  | 'integer'
+  | 'month'
+  | 'benefit_number'
+  | 'bank_code'
+  | 'bank_branch'
+  | 'bank_account';
+export type AnswerView = {
+  key: string;
+  label: string;
+  format: TextFormat | ('date' | 'choice');
+  choiceLabel: string | null;
+  /** The canonical form, such as `2026-12-18` or `1234.50` */
+  value: string;
+};
+export type RequestPhotoView = {
+  uploadId: string;
+  /** Null for a photo sent after the form */
+  fieldKey: string | null;
+  label: string | null;
+  sentAt: string;
+  /** Always null for the request's owner */
+  replacedAt: string | null;
+};
+export type ReviewedPeriodView = {
+  employerName: string;
+  startDate: string;
+  endDate: string | null;
+  periodId: string;
+  confirmed: boolean;
+  reason: string | null;
+};
+export type MissingPeriodView = {
+  employerName: string;
+  startDate: string;
+  endDate: string | null;
+};
+export type PeriodReviewView = {
+  periods: ReviewedPeriodView[];
+  missingPeriods: MissingPeriodView[];
+};
+export type RequestDetail = {
+  id: string;
+  protocol: string;
+  serviceCode: string;
+  serviceName: string;
+  serviceCategory: ServiceCategory;
+  requiresAssessment: boolean;
+  status: RequestStatus;
+  requirementDueDate: string | null;
+  createdAt: string;
+  updatedAt: string;
+  serviceTypeId: string;
+  contactPreference: ContactPreference;
+  requirement: RequirementView | null;
+  denial: DenialView | null;
+  /** Oldest first */
+  events: RequestEventView[];
+  answers: AnswerView[];
+  photos: RequestPhotoView[];
+  periodReview: PeriodReviewView | null;
+  appealedRequest: RequestSummary | null;
+};
+export type PeriodVerdict = {
+  periodId: string;
+  confirmed: boolean;
+  /** Required unless `confirmed` */
+  reason?: string | null;
+};
+export type MissingPeriodReport = {
+  employerName: string;
+  startDate: string;
+  endDate?: string | null;
+};
+export type PeriodReviewSubmission = {
+  /** One for each of the caller's periods */
+  periods: PeriodVerdict[];
+  missingPeriods?: MissingPeriodReport[];
+};
+export type RequestSubmission = {
+  serviceTypeId: string;
+  /** By field key. Blank means unanswered */
+  answers?: object;
+  /** Upload ids by field key, 5 in all */
+  photos?: object;
+  contactPreference?: ContactPreference;
+  appealedRequestId?: string | null;
+  periodReview?: PeriodReviewSubmission | null;
+  password?: string | null;
+};
+export type DocumentSubmission = {
+  uploadIds: string[];
+  /** Current photos to replace, when answering a requirement */
+  replacedUploadIds?: string[];
+  note?: string | null;
+};
+export type Question = {
+  id: string;
+  text: string;
+  options: string[];
+};
+export type QuestionSet = {
+  id: string;
+  questions: Question[];
+  expiresAt: string;
+  attemptsLeft: number;
+};
+export type StateCode =
+  | 'AC'
+  | 'AL'
+  | 'AM'
+  | 'AP'
+  | 'BA'
+  | 'CE'
+  | 'DF'
+  | 'ES'
+  | 'GO'
+  | 'MA'
+  | 'MG'
+  | 'MS'
+  | 'MT'
+  | 'PA'
+  | 'PB'
+  | 'PE'
+  | 'PI'
+  | 'PR'
+  | 'RJ'
+  | 'RN'
+  | 'RO'
+  | 'RR'
+  | 'RS'
+  | 'SC'
+  | 'SE'
+  | 'SP'
+  | 'TO';
+export type IdentityCheckInput = {
+  cpf: string;
+  fullName: string;
+  birthDate: string;
+  motherName: string;
+  birthState: StateCode;
+};
+export type RegistrationGrant = {
+  registrationToken: string;
+  expiresAt: string;
+  /** The account exists, and its login will be replaced */
+  isRecovery: boolean;
+};
+export type IdentityAnswersInput = {
+  questionSetId: string;
+  /** The index of the chosen option for each question, in the set's order */
+  optionIndexes: number[];
+};
+export type RegistrationCodeInput = {
+  cpf: string;
+  code: string;
+};
+export type SessionGrant = {
+  token: string;
+  userId: string;
+};
+export type AccountInput = {
+  registrationToken: string;
+  email: string;
+  password: string;
+  acceptsTerms: true;
+  deviceName: string;
+};
+export type SignInInput = {
+  identifier: string;
+  password: string;
+  deviceName: string;
+};
+export type PasswordResetInput = {
+  identifier: string;
+};
+export type PasswordResetConfirmation = {
+  identifier: string;
+  code: string;
+  newPassword: string;
+};
+export type ServiceScreen =
+  | 'payments_statement'
+  | 'income_tax_statement'
+  | 'contribution_statement'
+  | 'loans_statement'
+  | 'declaration'
+  | 'assessment_booking';
+export type ChoiceOption = {
+  value: string;
+  label: string;
+};
+export type ChoiceFormField = {
+  key: string;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  type: 'choice';
+  options: ChoiceOption[];
+};
+export type DateFormField = {
+  key: string;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  type: 'date';
+  /** Refuses a date after today in Brasília */
+  pastOnly: boolean;
+  /** An earlier date field's key */
+  notBefore: string | null;
+};
+export type PhotoFormField = {
+  key: string;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  type: 'photo';
+};
+export type TextFormField = {
+  key: string;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  type: 'text';
+  format: TextFormat;
+  minLength: number;
+  maxLength: number;
+  minValue: number;
+  maxValue: number;
+};
+export type TextFormFieldRead = {
+  key: string;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  type: 'text';
+  format: TextFormat;
+  minLength: number;
+  maxLength: number;
+  minValue: number;
+  maxValue: number;
+  /** The regular expression that the canonical form of `format` matches. */
+  pattern: string | null;
+};
+export type ServiceTypeView = {
+  id: string;
+  code: string;
+  name: string;
+  category: ServiceCategory;
+  description: string;
+  neededItems: string[];
+  searchTerms: string[];
+  /** A Material Icons name */
+  icon: string;
+  position: number;
+  estimatedMinutes: number;
+  screen: ServiceScreen | null;
+  formTitle: string | null;
+  formFields: (
+    | ({
+        type: 'choice';
+      } & ChoiceFormField)
+    | ({
+        type: 'date';
+      } & DateFormField)
+    | ({
+        type: 'photo';
+      } & PhotoFormField)
+    | ({
+        type: 'text';
+      } & TextFormField)
+  )[];
+  requiresAssessment: boolean;
+  requiresPeriodReview: boolean;
+  requiresAppealedRequest: boolean;
+  requiresPassword: boolean;
+  active: boolean;
+};
+export type ServiceTypeViewRead = {
+  id: string;
+  code: string;
+  name: string;
+  category: ServiceCategory;
+  description: string;
+  neededItems: string[];
+  searchTerms: string[];
+  /** A Material Icons name */
+  icon: string;
+  position: number;
+  estimatedMinutes: number;
+  screen: ServiceScreen | null;
+  formTitle: string | null;
+  formFields: (
+    | ({
+        type: 'choice';
+      } & ChoiceFormField)
+    | ({
+        type: 'date';
+      } & DateFormField)
+    | ({
+        type: 'photo';
+      } & PhotoFormField)
+    | ({
+        type: 'text';
+      } & TextFormFieldRead)
+  )[];
+  requiresAssessment: boolean;
+  requiresPeriodReview: boolean;
+  requiresAppealedRequest: boolean;
+  requiresPassword: boolean;
+  active: boolean;
+};
+export type UploadReceipt = {
+  id: string;
+  /** The last moment at which a request may name `id` */
+  expiresAt: string;
+};
+export const {
+  useListRequestsQuery,
+  useCreateRequestMutation,
+  useListOpenRequestsQuery,
+  useGetRequestQuery,
+  useCancelRequestMutation,
+  useAddAttachmentsMutation,
+  useCheckIdentityMutation,
+  useSubmitIdentityAnswersMutation,
+  useRedeemRegistrationCodeMutation,
+  useCreateAccountMutation,
+  useCreateSessionMutation,
+  useDeleteCurrentSessionMutation,
+  useRecordSessionActivityMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+  useListServiceTypesQuery,
+  useCreateUploadMutation,
+  useGetUploadQuery,
+} = injectedRtkApi;
