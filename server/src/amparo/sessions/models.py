@@ -18,3 +18,17 @@ class UserSession(Base):
     created_at: Mapped[CreationTime]
     last_active_at: Mapped[CreationTime]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class DeviceCredential(Base):
+    """A secret that a device exchanges for a new session after a biometric check."""
+
+    __tablename__ = "device_credentials"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    secret_hash: Mapped[str] = mapped_column(unique=True)
+    device_name: Mapped[str]
+    created_at: Mapped[CreationTime]
+    last_used_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,6 +1,14 @@
 from uuid import UUID
 
-from amparo.schemas import ResponseModel
+from amparo.accounts.identifiers import AccountIdentifier
+from amparo.accounts.passwords import Password
+from amparo.schemas import RequestModel, ResponseModel, ShortText
+
+
+class SignInInput(RequestModel):
+    identifier: AccountIdentifier
+    password: Password
+    device_name: ShortText
 
 
 class SessionGrant(ResponseModel):
