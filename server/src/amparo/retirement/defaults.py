@@ -2,4 +2,4 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 
 async def load_default_rules(session: AsyncSession) -> None:
-    raise NotImplementedError
+    """Load nothing: there are no default rules yet."""
