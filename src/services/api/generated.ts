@@ -4,6 +4,7 @@ export const addTagTypes = [
   'identity',
   'accounts',
   'password_reset',
+  'profile',
   'catalogue',
   'uploads',
 ] as const;
@@ -144,6 +145,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['password_reset'],
       }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/profile` }),
+        providesTags: ['profile'],
+      }),
       listServiceTypes: build.query<ListServiceTypesApiResponse, ListServiceTypesApiArg>({
         query: () => ({ url: `/service-types` }),
         providesTags: ['catalogue'],
@@ -230,6 +235,8 @@ export type ConfirmPasswordResetApiResponse = unknown;
 export type ConfirmPasswordResetApiArg = {
   passwordResetConfirmation: PasswordResetConfirmation;
 };
+export type GetProfileApiResponse = /** status 200 Successful Response */ Profile;
+export type GetProfileApiArg = void;
 export type ListServiceTypesApiResponse =
   /** status 200 Successful Response */ ServiceTypeViewRead[];
 export type ListServiceTypesApiArg = void;
@@ -542,6 +549,21 @@ export type PasswordResetConfirmation = {
   code: string;
   newPassword: string;
 };
+export type Sex = 'female' | 'male';
+export type Profile = {
+  id: string;
+  cpf: string;
+  fullName: string;
+  socialName: string | null;
+  displayName: string;
+  sex: Sex;
+  birthDate: string;
+  motherName: string | null;
+  birthState: StateCode | null;
+  email: string;
+  phone: string | null;
+  verifiedAt: string;
+};
 export type ServiceScreen =
   | 'payments_statement'
   | 'income_tax_statement'
@@ -694,6 +716,7 @@ export const {
   useRecordSessionActivityMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
+  useGetProfileQuery,
   useListServiceTypesQuery,
   useCreateUploadMutation,
   useGetUploadQuery,
