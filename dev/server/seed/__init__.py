@@ -1,0 +1,1 @@
+"""Fictional development data, dated relative to the day it is loaded. See dev/README.md."""
