@@ -42,7 +42,7 @@ class ServiceTypeDefinition(RequestModel):
     estimated_minutes: int = Field(default=5, ge=1, le=120)
     screen: ServiceScreen | None = None
     form_title: ShortText | None = None
-    form_fields: FormFields = []
+    form_fields: FormFields = Field(default=[])
     requires_assessment: bool = False
     requires_period_review: bool = False
     requires_appealed_request: bool = False

@@ -49,15 +49,22 @@ class ContactPhoneMissingError(ApiError):
     code = "contact_phone_missing"
 
 
+def build_required_error(field: str) -> InvalidFieldsError:
+    message = "The service requires this field"
+    return InvalidFieldsError(
+        FieldError(field=field, code=FieldErrorCode.REQUIRED, message=message)
+    )
+
+
 def check_presence(field: str, value: object, *, required: bool) -> None:
     """Raise unless `value` is given exactly when the service requires `field`."""
     if required and value is None:
-        code, message = FieldErrorCode.REQUIRED, "The service requires this field"
-    elif not required and value is not None:
-        code, message = FieldErrorCode.NOT_ALLOWED, "The service does not take this field"
-    else:
-        return
-    raise InvalidFieldsError(FieldError(field=field, code=code, message=message))
+        raise build_required_error(field)
+    if not required and value is not None:
+        message = "The service does not take this field"
+        raise InvalidFieldsError(
+            FieldError(field=field, code=FieldErrorCode.NOT_ALLOWED, message=message)
+        )
 
 
 async def confirm_required_password(*, user_id: UUID, submission: RequestSubmission) -> None:
@@ -68,9 +75,11 @@ async def confirm_required_password(*, user_id: UUID, submission: RequestSubmiss
                 ServiceType.id == submission.service_type_id
             )
         )
-    if requires_password:
-        check_presence("password", submission.password or None, required=True)
-        await confirm_password(user_id=user_id, password=submission.password or "")
+    if not requires_password:
+        return
+    if not submission.password:
+        raise build_required_error("password")
+    await confirm_password(user_id=user_id, password=submission.password)
 
 
 async def get_offered_service(session: AsyncSession, service_type_id: UUID) -> ServiceType:
