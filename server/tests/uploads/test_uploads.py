@@ -77,6 +77,24 @@ async def test_exif_orientation_is_applied(client):
     assert image.size == (20, 40)
 
 
+async def test_photo_with_a_malformed_exif_tag_is_accepted(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "text"
+    artist_entry, resolution_entry = b"\x01\x3b\x00\x02", b"\x01\x1a\x00\x02"
+    exif_with_text_resolution = exif.tobytes().replace(artist_entry, resolution_entry)
+
+    response = await post_photo(client, encode_image(exif=exif_with_text_resolution))
+
+    assert (await download_image(client, response.json()["id"])).size == (20, 40)
+
+
+async def test_photo_with_a_truncated_exif_block_is_accepted(client):
+    response = await post_photo(client, encode_image("PNG", exif=b"Exif\x00\x00MM\x00\x2a"))
+
+    assert response.status_code == 201
+
+
 async def test_metadata_is_removed(client):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"

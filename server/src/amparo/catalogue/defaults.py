@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amparo.catalogue.fields import Code
 from amparo.catalogue.models import ServiceType
 from amparo.catalogue.schemas import ServiceTypeDefinition
-from amparo.catalogue.service import build_column_values
 
 
 def read_default_services() -> dict[str, ServiceTypeDefinition]:
@@ -19,7 +18,7 @@ def read_default_services() -> dict[str, ServiceTypeDefinition]:
 async def load_default_services(session: AsyncSession) -> None:
     """Add the default services that are missing. An existing code keeps its operator's edits."""
     rows = [
-        {"code": code, **build_column_values(definition)}
+        {"code": code, **definition.model_dump()}
         for code, definition in read_default_services().items()
     ]
     await session.execute(insert(ServiceType).on_conflict_do_nothing(index_elements=["code"]), rows)

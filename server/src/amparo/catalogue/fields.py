@@ -8,7 +8,6 @@ from pydantic import (
     Field,
     StringConstraints,
     TypeAdapter,
-    computed_field,
     model_validator,
 )
 
@@ -43,20 +42,14 @@ class TextFormField(BaseFormField):
     max_length: AnswerLength = 200
     min_value: IntegerLimit = 0
     max_value: IntegerLimit = 999_999_999
+    pattern: ShortText | None = Field(
+        default=None, description="What the canonical form matches. The server sets it by `format`"
+    )
 
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def pattern(self) -> str | None:
-        """The regular expression that the canonical form of `format` matches."""
-        return FORMAT_RULES[self.format].pattern
-
-    @model_validator(mode="before")
-    @classmethod
-    def discard_pattern(cls, values: object) -> object:
-        """Let an operator send back a field as it was read."""
-        if isinstance(values, dict):
-            return {name: value for name, value in values.items() if name != "pattern"}
-        return values
+    @model_validator(mode="after")
+    def derive_pattern(self) -> Self:
+        self.pattern = FORMAT_RULES[self.format].pattern
+        return self
 
     @model_validator(mode="after")
     def check_limits(self) -> Self:

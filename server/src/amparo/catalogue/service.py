@@ -14,10 +14,6 @@ ALL_SERVICE_TYPES = select(ServiceType.__table__).order_by(ServiceType.position,
 ACTIVE_SERVICE_TYPES = ALL_SERVICE_TYPES.where(ServiceType.active)
 
 
-def build_column_values(definition: ServiceTypeDefinition) -> dict[str, Any]:
-    return definition.model_dump(exclude_computed_fields=True)
-
-
 async def load_service_types(
     executor: Executor, *, include_inactive: bool
 ) -> Sequence[Row[*tuple[Any, ...]]]:
@@ -28,7 +24,7 @@ async def load_service_types(
 async def save_service_type(
     session: AsyncSession, *, code: str, definition: ServiceTypeDefinition
 ) -> ServiceType:
-    values = build_column_values(definition)
+    values = definition.model_dump()
     statement = (
         insert(ServiceType)
         .values(code=code, **values)

@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints, ValidationInfo, field_validator, 
 from pydantic_core import PydanticCustomError
 
 from amparo.accounts.passwords import Password
-from amparo.catalogue.fields import MAX_ANSWER_LENGTH, MAX_FIELD_COUNT, FieldKey
+from amparo.catalogue.fields import MAX_ANSWER_LENGTH, MAX_FIELD_COUNT
 from amparo.catalogue.formats import TextFormat
 from amparo.catalogue.models import ServiceCategory
 from amparo.pagination import Page
@@ -15,6 +15,7 @@ from amparo.schemas import FieldErrorCode, PastDate, RequestModel, ResponseModel
 
 MAX_PERIOD_COUNT = 1000
 
+SubmittedKey = Annotated[str, StringConstraints(max_length=40)]
 AnswerText = Annotated[Text, StringConstraints(max_length=MAX_ANSWER_LENGTH)]
 ShortNote = Annotated[Text, StringConstraints(max_length=500)]
 # Above the limit of 5 photos, so that a sixth one gets the error `too_many_photos`.
@@ -59,10 +60,10 @@ class PeriodReviewSubmission(RequestModel):
 
 class RequestSubmission(RequestModel):
     service_type_id: UUID
-    answers: dict[FieldKey, AnswerText] = Field(
+    answers: dict[SubmittedKey, AnswerText] = Field(
         default={}, max_length=MAX_FIELD_COUNT, description="By field key. Blank means unanswered"
     )
-    photos: dict[FieldKey, UploadIds] = Field(
+    photos: dict[SubmittedKey, UploadIds] = Field(
         default={}, max_length=MAX_FIELD_COUNT, description="Upload ids by field key, 5 in all"
     )
     contact_preference: ContactPreference = ContactPreference.APP

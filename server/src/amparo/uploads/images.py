@@ -1,16 +1,28 @@
 """Checks an uploaded image and re-encodes it as an upright JPEG without metadata."""
 
 import asyncio
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from amparo.errors import ApiError
 
 MAX_PIXEL_COUNT = 4096 * 4096
 JPEG_QUALITY = 85
+
+# ImageOps.exif_transpose also rewrites the EXIF block, which raises on any malformed tag.
+TRANSPOSITIONS_BY_ORIENTATION: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # One thread for each process: a decoded image takes up to 64 MB, and reads need the CPU.
 image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
@@ -27,6 +39,14 @@ class TooManyPixelsError(ApiError):
 
     def __init__(self) -> None:
         super().__init__(f"Image exceeds {MAX_PIXEL_COUNT} pixels")
+
+
+def read_orientation(image: Image.Image) -> object:
+    """Return None for a malformed EXIF block, since the pixels are still usable."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (IndexError, SyntaxError, struct.error):
+        return None
 
 
 def convert_to_jpeg_mode(image: Image.Image) -> Image.Image:
@@ -46,8 +66,11 @@ def encode_clean_jpeg(source: BinaryIO) -> bytes:
         with Image.open(source, formats=["JPEG", "PNG"]) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise TooManyPixelsError
-            ImageOps.exif_transpose(image, in_place=True)
+            image.load()
+            orientation = read_orientation(image)
             clean_image = convert_to_jpeg_mode(image)
+            if orientation in TRANSPOSITIONS_BY_ORIENTATION:
+                clean_image = clean_image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
             clean_image.info.clear()
             clean_image.save(output, "JPEG", quality=JPEG_QUALITY)
     except Image.DecompressionBombError as error:
