@@ -237,8 +237,7 @@ export type ConfirmPasswordResetApiArg = {
 };
 export type GetProfileApiResponse = /** status 200 Successful Response */ Profile;
 export type GetProfileApiArg = void;
-export type ListServiceTypesApiResponse =
-  /** status 200 Successful Response */ ServiceTypeViewRead[];
+export type ListServiceTypesApiResponse = /** status 200 Successful Response */ ServiceTypeView[];
 export type ListServiceTypesApiArg = void;
 export type CreateUploadApiResponse = /** status 201 Successful Response */ UploadReceipt;
 export type CreateUploadApiArg = {
@@ -450,9 +449,13 @@ export type PeriodReviewSubmission = {
 export type RequestSubmission = {
   serviceTypeId: string;
   /** By field key. Blank means unanswered */
-  answers?: object;
+  answers?: {
+    [key: string]: string;
+  };
   /** Upload ids by field key, 5 in all */
-  photos?: object;
+  photos?: {
+    [key: string]: string[];
+  };
   contactPreference?: ContactPreference;
   appealedRequestId?: string | null;
   periodReview?: PeriodReviewSubmission | null;
@@ -612,19 +615,7 @@ export type TextFormField = {
   maxLength: number;
   minValue: number;
   maxValue: number;
-};
-export type TextFormFieldRead = {
-  key: string;
-  label: string;
-  hint: string | null;
-  required: boolean;
-  type: 'text';
-  format: TextFormat;
-  minLength: number;
-  maxLength: number;
-  minValue: number;
-  maxValue: number;
-  /** The regular expression that the canonical form of `format` matches. */
+  /** What the canonical form matches. The server sets it by `format` */
   pattern: string | null;
 };
 export type ServiceTypeView = {
@@ -654,40 +645,6 @@ export type ServiceTypeView = {
     | ({
         type: 'text';
       } & TextFormField)
-  )[];
-  requiresAssessment: boolean;
-  requiresPeriodReview: boolean;
-  requiresAppealedRequest: boolean;
-  requiresPassword: boolean;
-  active: boolean;
-};
-export type ServiceTypeViewRead = {
-  id: string;
-  code: string;
-  name: string;
-  category: ServiceCategory;
-  description: string;
-  neededItems: string[];
-  searchTerms: string[];
-  /** A Material Icons name */
-  icon: string;
-  position: number;
-  estimatedMinutes: number;
-  screen: ServiceScreen | null;
-  formTitle: string | null;
-  formFields: (
-    | ({
-        type: 'choice';
-      } & ChoiceFormField)
-    | ({
-        type: 'date';
-      } & DateFormField)
-    | ({
-        type: 'photo';
-      } & PhotoFormField)
-    | ({
-        type: 'text';
-      } & TextFormFieldRead)
   )[];
   requiresAssessment: boolean;
   requiresPeriodReview: boolean;
