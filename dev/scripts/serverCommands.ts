@@ -75,8 +75,9 @@ export function buildServerCommands(options: ServerOptions) {
       runModule('alembic', `--config=${path.join(ROOT_DIRECTORY, 'server/alembic.ini')}`, ...args),
     amparo: (...args: string[]): Command => ({
       name: 'amparo',
-      executable: findExecutable('amparo'),
-      args,
+      // `poetry --directory` may write a relative shebang, so the interpreter is named here.
+      executable: findExecutable('python'),
+      args: [findExecutable('amparo'), ...args],
       env,
     }),
   };
