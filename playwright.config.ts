@@ -7,6 +7,7 @@ import { OUTPUT_DIRECTORY } from './e2e/support/environment';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'gallery/**',
   outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,

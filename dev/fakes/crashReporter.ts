@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../../src/platform/crashReporter';
+
+export function createCrashReporter(): CrashReporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Documents } from '../../src/platform/documents';
+
+export function createDocuments(): Documents {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocalNotifications } from '../../src/platform/localNotifications';
+
+export function createLocalNotifications(): LocalNotifications {
+  return {};
+}

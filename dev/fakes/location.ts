@@ -1,0 +1,5 @@
+import type { Location } from '../../src/platform/location';
+
+export function createLocation(): Location {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Photos } from '../../src/platform/photos';
+
+export function createPhotos(): Photos {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '../../src/platform/pushGateway';
+
+export function createPushGateway(): PushGateway {
+  return {};
+}

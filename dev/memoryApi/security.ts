@@ -1,0 +1,11 @@
+import type { RequestHandler } from 'msw';
+
+import type { MemoryState } from '.';
+
+export function createSecurityState() {
+  return {};
+}
+
+export function createSecurityHandlers(state: MemoryState): RequestHandler[] {
+  return [];
+}

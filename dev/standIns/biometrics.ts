@@ -1,0 +1,5 @@
+import type { Biometrics } from '../../src/platform/biometrics';
+
+export function createBiometrics(): Biometrics {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Calendar } from '../../src/platform/calendar';
+
+export function createCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Cipher } from '../../src/platform/cipher';
+
+export function createCipher(): Cipher {
+  return {};
+}

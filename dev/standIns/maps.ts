@@ -1,0 +1,5 @@
+import type { Maps } from '../../src/platform/maps';
+
+export function createMaps(): Maps {
+  return {};
+}

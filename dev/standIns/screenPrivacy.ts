@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../../src/platform/screenPrivacy';
+
+export function createScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

@@ -1,0 +1,46 @@
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorName, type Tone, typography, useTheme } from '../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  /** Takes the text colour of a status tone in place of `color`. */
+  tone?: Tone;
+  isCentered?: boolean;
+  /** For text that does not scroll away, such as a header's: it grows to 140%, not 200%. */
+  isSizeCapped?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  tone,
+  isCentered,
+  isSizeCapped,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors, tones } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={isSizeCapped ? 1.4 : 2}
+      testID={isSizeCapped ? 'capped-text' : undefined}
+      style={[
+        typography[variant],
+        { color: tone ? tones[tone].text : colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+export function Heading(props: AppTextProps) {
+  return <AppText role="heading" variant="section" color="heading" {...props} />;
+}
+
+export function Caption(props: AppTextProps) {
+  return <AppText variant="caption" color="textSecondary" {...props} />;
+}

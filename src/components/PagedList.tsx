@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { QueryState } from '../services/api/queryState';
+import { CardList } from './CardList';
+import { QueryStateView } from './QueryStateView';
+import { SkeletonCards } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+}
+
+/** Every state of an infinite query, for a Screen whose `isScrollable` is false. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+}: PagedListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+
+  if (items.length === 0) {
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
+        <QueryStateView query={query}>{() => empty}</QueryStateView>
+      </ScrollView>
+    );
+  }
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  };
+
+  return (
+    <QueryStateView query={query}>
+      {() => (
+        <CardList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => renderItem(item)}
+          onRefresh={query.refetch}
+          onEndReached={loadNextPage}
+          ListFooterComponent={
+            query.isFetchingNextPage ? <SkeletonCards cardCount={1} /> : <View />
+          }
+        />
+      )}
+    </QueryStateView>
+  );
+}

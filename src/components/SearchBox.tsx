@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import { useTheme } from '../theme';
+import { IconButton } from './Button';
+import { InputFrame, useInputStyle } from './form/InputFrame';
+
+interface SearchBoxProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <InputFrame
+      icon="search"
+      trailing={
+        value !== '' && (
+          <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
+        )
+      }
+    >
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={useInputStyle()}
+      />
+    </InputFrame>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Calendar } from '../calendar';
+
+export function createCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Cipher } from '../cipher';
+
+export function createCipher(): Cipher {
+  return {};
+}

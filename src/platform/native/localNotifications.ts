@@ -1,0 +1,5 @@
+import type { LocalNotifications } from '../localNotifications';
+
+export function createLocalNotifications(): LocalNotifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Photos } from '../photos';
+
+export function createPhotos(): Photos {
+  return {};
+}

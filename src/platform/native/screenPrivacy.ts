@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../screenPrivacy';
+
+export function createScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

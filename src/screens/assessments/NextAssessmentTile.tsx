@@ -1,0 +1,3 @@
+export function NextAssessmentTile() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function OmbudsmanDetailScreen() {
+  return <Screen title="OmbudsmanDetail" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../TabScreen';
+
+export function MyRequestsScreen() {
+  return <TabScreen title="MyRequests" />;
+}

@@ -1,0 +1,3 @@
+export function RetirementCard() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../TabScreen';
+
+export function ServicesScreen() {
+  return <TabScreen title="Services" />;
+}

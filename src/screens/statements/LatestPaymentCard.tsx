@@ -1,0 +1,3 @@
+export function LatestPaymentCard() {
+  return null;
+}

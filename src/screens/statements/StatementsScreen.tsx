@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function StatementsScreen() {
+  return <Screen title="Statements" />;
+}

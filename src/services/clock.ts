@@ -1,0 +1,21 @@
+import { getBrasiliaDate } from '../domain/dates';
+
+/** The Date header has whole seconds and arrives late, so a smaller difference is noise. */
+const TOLERANCE_MS = 30_000;
+
+let clockOffsetMs = 0;
+
+export function synchronizeClock(serverTime: number): void {
+  const differenceMs = serverTime - Date.now();
+  clockOffsetMs = Math.abs(differenceMs) > TOLERANCE_MS ? differenceMs : 0;
+}
+
+/** The phone's clock, corrected by the last server response. */
+export function getCurrentTime(): number {
+  return Date.now() + clockOffsetMs;
+}
+
+/** Today's date in Brasília. */
+export function getToday(): string {
+  return getBrasiliaDate(getCurrentTime());
+}
