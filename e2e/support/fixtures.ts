@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import type { ChildProcess } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 
