@@ -10,7 +10,7 @@ export interface Option<Value extends string = string> {
   label: string;
 }
 
-const MIN_TILE_WIDTHS = { 1: '100%', 2: '47%', 3: '30%' } as const;
+const MIN_TILE_WIDTHS = { 1: '100%', 2: '48.3%', 3: '31.2%' } as const;
 
 export interface ChoiceTilesProps<Value extends string> {
   label: string;

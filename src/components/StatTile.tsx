@@ -27,7 +27,7 @@ export function StatTile({ tone, label, value, detail, onPress }: StatTileProps)
 const useStyles = createStyles(() => ({
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '47.8%',
     maxWidth: '100%',
     alignSelf: 'stretch',
     gap: 0,

@@ -39,7 +39,9 @@ export function Shortcuts() {
             }
           >
             <IconTile name={icon} />
-            <AppText variant="label">{t(`home.shortcuts.${name}`)}</AppText>
+            <AppText variant="label" isCentered style={styles.label}>
+              {t(`home.shortcuts.${name}`)}
+            </AppText>
           </Card>
         ))}
       </Row>
@@ -48,13 +50,13 @@ export function Shortcuts() {
 }
 
 const useStyles = createStyles(() => ({
-  // Three columns at 360 points and wider. A label that needs more room wraps the row.
   shortcut: {
     flexGrow: 1,
-    minWidth: 104,
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  // Three equal columns at 360 points and wider. A label that needs more room wraps the row.
+  label: { minWidth: 96 },
 }));
