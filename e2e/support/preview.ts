@@ -12,7 +12,7 @@ import { OUTPUT_DIRECTORY } from './environment';
 const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
 
 export async function exportPreview(): Promise<void> {
-  const args = ['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY];
+  const args = ['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev'];
   await runCommand({ ...buildExpoCommand(args), stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
