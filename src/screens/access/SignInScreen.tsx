@@ -1,5 +1,55 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function SignInScreen() {
-  return <Screen title="SignIn" />;
+import { Button } from '../../components/Button';
+import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useAppForm } from '../../components/form/useAppForm';
+import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { RouteProps } from '../../navigation/types';
+import { useCreateSessionMutation } from '../../services/api/generated';
+import { getDeviceName } from '../../services/deviceName';
+import { startSession } from '../../services/session/lifecycle';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSessionEndReason } from '../../store/sessionSlice';
+import { BiometricSignInButton } from '../session/BiometricSignInButton';
+import { CardPage } from './CardPage';
+import { IdentifierField } from './IdentifierField';
+
+export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sessionEndReason = useAppSelector(selectSessionEndReason);
+  const [createSession, mutation] = useCreateSessionMutation();
+  const form = useAppForm({ identifier: '', password: '' });
+  const sessionEndMessage = sessionEndReason ? t(`access.signIn.${sessionEndReason}`) : undefined;
+  useAnnouncement(sessionEndMessage);
+
+  const submitCredentials = form.handleSubmit(async ({ identifier, password }) => {
+    const { data: grant } = await createSession({
+      signInInput: { identifier: identifier.trim(), password, deviceName: getDeviceName() },
+    });
+    if (grant) await dispatch(startSession(grant));
+  });
+
+  return (
+    <CardPage title={t('access.signIn.title')} subtitle={t('access.signIn.subtitle')}>
+      {sessionEndMessage && <Notice tone="info" icon="lock-clock" message={sessionEndMessage} />}
+      <IdentifierField form={form} name="identifier" nextName="password" />
+      <PasswordField
+        form={form}
+        name="password"
+        label={t('access.password')}
+        onSubmitEditing={() => submitCredentials()}
+      />
+      <SubmitButton
+        icon="login"
+        label={t('access.signIn.submit')}
+        mutation={mutation}
+        form={form}
+        onPress={submitCredentials}
+      />
+      <BiometricSignInButton />
+    </CardPage>
+  );
 }
