@@ -1,5 +1,2 @@
-import type { LocalNotifications } from '../../src/platform/localNotifications';
-
-export function createLocalNotifications(): LocalNotifications {
-  return {};
-}
+/** The preview keeps the schedule in memory and shows no notification. */
+export { createLocalNotifications } from '../fakes/localNotifications';
