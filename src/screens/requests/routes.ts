@@ -1,15 +1,15 @@
 import type { RouteTable } from '../../navigation/routeTable';
+import type { PeriodReviewSubmission } from '../../services/api/generated';
 import { RequestDetailScreen } from './RequestDetailScreen';
 import { RequestFormScreen } from './RequestFormScreen';
 
 export type RequestsParams = {
   RequestForm: {
     serviceCode: string;
-    /** Initial answers by field key, as a user would type them. */ answers?: Record<
-      string,
-      string
-    >;
+    /** Initial answers by field key, typed or canonical. */
+    answers?: Record<string, string>;
     appealedRequestId?: string;
+    periodReview?: PeriodReviewSubmission;
   };
   RequestDetail: { requestId: string; isJustSubmitted?: boolean };
 };
