@@ -155,6 +155,22 @@ def upgrade() -> None:
         op.f("ix_throttle_counters_expires_at"), "throttle_counters", ["expires_at"], unique=False
     )
     op.create_table(
+        "bank_accounts",
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("branch", sa.Text(), nullable=False),
+        sa.Column("account", sa.Text(), nullable=False),
+        sa.Column(
+            "account_kind",
+            sa.Enum("checking", "savings", name="bankaccountkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_bank_accounts_person_id")
+        ),
+        sa.PrimaryKeyConstraint("person_id", name=op.f("pk_bank_accounts")),
+    )
+    op.create_table(
         "contribution_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("source_id", sa.Text(), nullable=False),
@@ -472,6 +488,23 @@ def upgrade() -> None:
         op.f("ix_device_credentials_user_id"), "device_credentials", ["user_id"], unique=False
     )
     op.create_table(
+        "email_change_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_email_change_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_email_change_codes")),
+    )
+    op.create_index(
+        op.f("ix_email_change_codes_expires_at"), "email_change_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("path", sa.Text(), nullable=False),
@@ -490,6 +523,77 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_created_at"),
         "idempotency_records",
         ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "ombudsman_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("protocol", sa.Text(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "suggestion",
+                "compliment",
+                "complaint",
+                "request",
+                name="ombudsmankind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "received",
+                "answered",
+                "closed",
+                name="ombudsmanstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_ombudsman_messages_person_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_ombudsman_messages_request_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ombudsman_messages")),
+        sa.UniqueConstraint("protocol", name=op.f("uq_ombudsman_messages_protocol")),
+    )
+    op.create_index(
+        op.f("ix_ombudsman_messages_created_at_id"),
+        "ombudsman_messages",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ombudsman_messages_kind_created_at_id"),
+        "ombudsman_messages",
+        ["kind", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ombudsman_messages_person_id_created_at_id"),
+        "ombudsman_messages",
+        ["person_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ombudsman_messages_status_created_at_id"),
+        "ombudsman_messages",
+        ["status", "created_at", "id"],
         unique=False,
     )
     op.create_table(
