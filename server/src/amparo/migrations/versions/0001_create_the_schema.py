@@ -94,6 +94,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_operator_keys_name")),
     )
     op.create_table(
+        "retirement_rules",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_retirement_rules")),
+    )
+    op.create_table(
         "service_types",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
@@ -323,6 +331,35 @@ def upgrade() -> None:
         "registration_tokens",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "retirement_rule_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "sex",
+            sa.Enum("female", "male", name="sex", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("min_age", sa.Integer(), nullable=False),
+        sa.Column("min_age_months", sa.Integer(), nullable=False),
+        sa.Column("min_contribution_years", sa.Integer(), nullable=False),
+        sa.Column("min_points", sa.Integer(), nullable=True),
+        sa.Column("toll_percent", sa.Integer(), nullable=True),
+        sa.Column("min_years_at_cutoff", sa.Integer(), nullable=True),
+        sa.Column("cutoff_date", sa.Date(), nullable=True),
+        sa.Column("counts_reduced_rate", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["code"], ["retirement_rules.code"], name=op.f("fk_retirement_rule_steps_code")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retirement_rule_steps")),
+        sa.UniqueConstraint(
+            "code",
+            "sex",
+            "effective_from",
+            name=op.f("uq_retirement_rule_steps_code_sex_effective_from"),
+        ),
     )
     op.create_table(
         "service_requests",
