@@ -7,6 +7,8 @@ export const addTagTypes = [
   'profile',
   'catalogue',
   'uploads',
+  'retirement',
+  'ombudsman',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -147,7 +149,31 @@ const injectedRtkApi = api
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
-        providesTags: ['profile'],
+        providesTags: ['profile', 'requests'],
+      }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/profile`,
+          method: 'PATCH',
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ['profile'],
+      }),
+      requestEmailChange: build.mutation<RequestEmailChangeApiResponse, RequestEmailChangeApiArg>({
+        query: (queryArg) => ({
+          url: `/profile/email-change`,
+          method: 'POST',
+          body: queryArg.emailChangeInput,
+        }),
+        invalidatesTags: ['profile'],
+      }),
+      confirmEmailChange: build.mutation<ConfirmEmailChangeApiResponse, ConfirmEmailChangeApiArg>({
+        query: (queryArg) => ({
+          url: `/profile/email-change/confirmation`,
+          method: 'POST',
+          body: queryArg.emailChangeConfirmation,
+        }),
+        invalidatesTags: ['profile'],
       }),
       listServiceTypes: build.query<ListServiceTypesApiResponse, ListServiceTypesApiArg>({
         query: () => ({ url: `/service-types` }),
@@ -169,6 +195,49 @@ const injectedRtkApi = api
           url: `/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
         }),
         providesTags: ['uploads'],
+      }),
+      listContributionPeriods: build.query<
+        ListContributionPeriodsApiResponse,
+        ListContributionPeriodsApiArg
+      >({
+        query: () => ({ url: `/contribution-periods` }),
+        providesTags: ['retirement'],
+      }),
+      listRetirementRules: build.query<ListRetirementRulesApiResponse, ListRetirementRulesApiArg>({
+        query: () => ({ url: `/retirement-rules` }),
+        providesTags: ['retirement'],
+      }),
+      listOmbudsmanMessages: build.query<
+        ListOmbudsmanMessagesApiResponse,
+        ListOmbudsmanMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ombudsman`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['ombudsman'],
+      }),
+      createOmbudsmanMessage: build.mutation<
+        CreateOmbudsmanMessageApiResponse,
+        CreateOmbudsmanMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ombudsman`,
+          method: 'POST',
+          body: queryArg.ombudsmanMessageInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['ombudsman'],
+      }),
+      getOmbudsmanMessage: build.query<GetOmbudsmanMessageApiResponse, GetOmbudsmanMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/ombudsman/${encodeURIComponent(String(queryArg.messageId))}`,
+        }),
+        providesTags: ['ombudsman'],
       }),
     }),
     overrideExisting: false,
@@ -237,6 +306,18 @@ export type ConfirmPasswordResetApiArg = {
 };
 export type GetProfileApiResponse = /** status 200 Successful Response */ Profile;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ Profile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type RequestEmailChangeApiResponse = unknown;
+export type RequestEmailChangeApiArg = {
+  emailChangeInput: EmailChangeInput;
+};
+export type ConfirmEmailChangeApiResponse = /** status 200 Successful Response */ Profile;
+export type ConfirmEmailChangeApiArg = {
+  emailChangeConfirmation: EmailChangeConfirmation;
+};
 export type ListServiceTypesApiResponse = /** status 200 Successful Response */ ServiceTypeView[];
 export type ListServiceTypesApiArg = void;
 export type CreateUploadApiResponse = /** status 201 Successful Response */ UploadReceipt;
@@ -249,6 +330,27 @@ export type CreateUploadApiArg = {
 export type GetUploadApiResponse = /** status 200 Successful Response */ Blob;
 export type GetUploadApiArg = {
   uploadId: string;
+};
+export type ListContributionPeriodsApiResponse =
+  /** status 200 Successful Response */ ContributionPeriodView[];
+export type ListContributionPeriodsApiArg = void;
+export type ListRetirementRulesApiResponse =
+  /** status 200 Successful Response */ RetirementRuleView[];
+export type ListRetirementRulesApiArg = void;
+export type ListOmbudsmanMessagesApiResponse = /** status 200 Successful Response */ OmbudsmanPage;
+export type ListOmbudsmanMessagesApiArg = {
+  /** `nextCursor` of the last page */
+  cursor?: string | null;
+};
+export type CreateOmbudsmanMessageApiResponse =
+  /** status 201 Successful Response */ OmbudsmanDetail;
+export type CreateOmbudsmanMessageApiArg = {
+  'Idempotency-Key': string;
+  ombudsmanMessageInput: OmbudsmanMessageInput;
+};
+export type GetOmbudsmanMessageApiResponse = /** status 200 Successful Response */ OmbudsmanDetail;
+export type GetOmbudsmanMessageApiArg = {
+  messageId: string;
 };
 export type ServiceCategory =
   'benefits' | 'retirement' | 'statements' | 'medical_assessment' | 'registration' | 'other';
@@ -302,8 +404,10 @@ export type Problem = {
     | 'email_in_use'
     | 'identity_mismatch'
     | 'illegal_transition'
+    | 'incomplete_bank_details'
     | 'insufficient_record'
     | 'internal_error'
+    | 'invalid_email_code'
     | 'invalid_fields'
     | 'invalid_photo'
     | 'invalid_registration_code'
@@ -553,6 +657,22 @@ export type PasswordResetConfirmation = {
   newPassword: string;
 };
 export type Sex = 'female' | 'male';
+export type Address = {
+  cep: string;
+  street: string;
+  number: string | null;
+  complement: string | null;
+  district: string;
+  city: string;
+  state: StateCode;
+};
+export type BankAccountKind = 'checking' | 'savings';
+export type MaskedBankAccount = {
+  bankCode: string;
+  accountKind: BankAccountKind;
+  /** The last two digits and the check digit: `21-4` */
+  accountSuffix: string;
+};
 export type Profile = {
   id: string;
   cpf: string;
@@ -565,7 +685,30 @@ export type Profile = {
   birthState: StateCode | null;
   email: string;
   phone: string | null;
+  address: Address | null;
+  bankAccount: MaskedBankAccount | null;
   verifiedAt: string;
+};
+export type AddressInput = {
+  cep: string;
+  street: string;
+  number?: string | null;
+  complement?: string | null;
+  district: string;
+  city: string;
+  state: StateCode;
+};
+export type ProfileUpdate = {
+  phone?: string | null;
+  address?: AddressInput | null;
+};
+export type EmailChangeInput = {
+  email: string;
+  password: string;
+};
+export type EmailChangeConfirmation = {
+  email: string;
+  code: string;
 };
 export type ServiceScreen =
   | 'payments_statement'
@@ -657,6 +800,73 @@ export type UploadReceipt = {
   /** The last moment at which a request may name `id` */
   expiresAt: string;
 };
+export type ContributionCategory = 'employee' | 'self-employed' | 'optional' | 'domestic';
+export type ContributionPeriodView = {
+  id: string;
+  employerName: string;
+  startDate: string;
+  /** Null while the period is open */
+  endDate: string | null;
+  category: ContributionCategory;
+  monthlyBase: string;
+  /** One that starts with `P` is pending */
+  indicator: string | null;
+};
+export type RetirementRuleView = {
+  id: string;
+  code: string;
+  name: string;
+  sex: Sex;
+  effectiveFrom: string;
+  minAge: number;
+  minAgeMonths: number;
+  minContributionYears: number;
+  minPoints: number | null;
+  tollPercent: number | null;
+  minYearsAtCutoff: number | null;
+  cutoffDate: string | null;
+  countsReducedRate: boolean;
+};
+export type OmbudsmanKind = 'suggestion' | 'compliment' | 'complaint' | 'request';
+export type OmbudsmanStatus = 'received' | 'answered' | 'closed';
+export type OmbudsmanSummary = {
+  id: string;
+  protocol: string;
+  kind: OmbudsmanKind;
+  subject: string;
+  status: OmbudsmanStatus;
+  /** The last day for the answer */
+  dueDate: string;
+  createdAt: string;
+};
+export type OmbudsmanPage = {
+  items: OmbudsmanSummary[];
+  nextCursor: string | null;
+};
+export type OmbudsmanDetail = {
+  id: string;
+  protocol: string;
+  kind: OmbudsmanKind;
+  subject: string;
+  status: OmbudsmanStatus;
+  /** The last day for the answer */
+  dueDate: string;
+  createdAt: string;
+  text: string;
+  requestId: string | null;
+  requestProtocol: string | null;
+  requestServiceName: string | null;
+  answer: string | null;
+  answeredAt: string | null;
+  closedAt: string | null;
+};
+export type OmbudsmanMessageInput = {
+  kind: OmbudsmanKind;
+  subject: string;
+  text: string;
+  /** One of the caller's requests */
+  requestId?: string | null;
+};
 export const {
   useListRequestsQuery,
   useCreateRequestMutation,
@@ -674,7 +884,15 @@ export const {
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useRequestEmailChangeMutation,
+  useConfirmEmailChangeMutation,
   useListServiceTypesQuery,
   useCreateUploadMutation,
   useGetUploadQuery,
+  useListContributionPeriodsQuery,
+  useListRetirementRulesQuery,
+  useListOmbudsmanMessagesQuery,
+  useCreateOmbudsmanMessageMutation,
+  useGetOmbudsmanMessageQuery,
 } = injectedRtkApi;
