@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from amparo.appointments.service import release_future_booking
 from amparo.requests.models import EventAuthor, EventKind, ServiceRequest
 from amparo.requests.operator_schemas import DeadlineExtension, StatusMove
 from amparo.requests.transitions import add_request_event, lock_request, move_request
@@ -23,6 +24,8 @@ async def apply_operator_move(session: AsyncSession, *, request_id: UUID, move: 
         message=move.message,
         due_date=move.due_date,
     )
+    # No operator's move leads to assessment_scheduled, so none leaves a booking in force.
+    await release_future_booking(session, request=request, message=move.message)
 
 
 async def add_operator_message(session: AsyncSession, *, request_id: UUID, message: str) -> None:
