@@ -20,6 +20,70 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_entries_at_id"), "audit_entries", ["at", "id"], unique=False)
     op.create_table(
+        "branches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "AC",
+                "AL",
+                "AM",
+                "AP",
+                "BA",
+                "CE",
+                "DF",
+                "ES",
+                "GO",
+                "MA",
+                "MG",
+                "MS",
+                "MT",
+                "PA",
+                "PB",
+                "PE",
+                "PI",
+                "PR",
+                "RJ",
+                "RN",
+                "RO",
+                "RR",
+                "RS",
+                "SC",
+                "SE",
+                "SP",
+                "TO",
+                name="statecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("hours", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("offers_assessment", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_branches")),
+        sa.UniqueConstraint("code", name=op.f("uq_branches_code")),
+    )
+    op.create_table(
+        "dataset_versions",
+        sa.Column(
+            "dataset",
+            sa.Enum(
+                "branches", "municipalities", "slots", name="dataset", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("dataset", name=op.f("pk_dataset_versions")),
+    )
+    op.create_table(
         "insured_persons",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("cpf", sa.Text(), nullable=False),
@@ -82,6 +146,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
+    op.create_table(
+        "municipalities",
+        sa.Column("ibge_code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "AC",
+                "AL",
+                "AM",
+                "AP",
+                "BA",
+                "CE",
+                "DF",
+                "ES",
+                "GO",
+                "MA",
+                "MG",
+                "MS",
+                "MT",
+                "PA",
+                "PB",
+                "PE",
+                "PI",
+                "PR",
+                "RJ",
+                "RN",
+                "RO",
+                "RR",
+                "RS",
+                "SC",
+                "SE",
+                "SP",
+                "TO",
+                name="statecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("ibge_code", name=op.f("pk_municipalities")),
+    )
+    op.create_index(op.f("ix_municipalities_state"), "municipalities", ["state"], unique=False)
     op.create_table(
         "operator_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -161,6 +270,31 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_throttle_counters_expires_at"), "throttle_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "assessment_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("local_time", sa.Time(), nullable=False),
+        sa.Column("taken", sa.Boolean(), nullable=False),
+        sa.Column("withdrawn", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_assessment_slots_branch_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessment_slots")),
+        sa.UniqueConstraint(
+            "branch_id", "starts_at", name=op.f("uq_assessment_slots_branch_id_starts_at")
+        ),
+    )
+    op.create_index(
+        op.f("ix_assessment_slots_branch_id_starts_at"),
+        "assessment_slots",
+        ["branch_id", "starts_at"],
+        unique=False,
+        postgresql_include=["local_date"],
+        postgresql_where=sa.text("NOT taken AND NOT withdrawn"),
     )
     op.create_table(
         "bank_accounts",
@@ -499,6 +633,90 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id"], ["insured_persons.id"], name=op.f("fk_users_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked",
+                "cancelled",
+                "attended",
+                "missed",
+                name="appointmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "changed_by",
+            sa.Enum("user", "operator", "system", name="eventauthor", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("change_message", sa.Text(), nullable=True),
+        sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_appointments_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_appointments_person_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["service_requests.id"], name=op.f("fk_appointments_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["assessment_slots.id"], name=op.f("fk_appointments_slot_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_branch_id_starts_at_id"),
+        "appointments",
+        ["branch_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_person_id_created_at"),
+        "appointments",
+        ["person_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_request_id"),
+        "appointments",
+        ["request_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'booked'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_request_id_status"),
+        "appointments",
+        ["request_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_slot_id"),
+        "appointments",
+        ["slot_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_starts_at_id"), "appointments", ["starts_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_status_starts_at_id"),
+        "appointments",
+        ["status", "starts_at", "id"],
+        unique=False,
     )
     op.create_table(
         "device_credentials",
