@@ -8,6 +8,8 @@ export const addTagTypes = [
   'catalogue',
   'uploads',
   'retirement',
+  'branches',
+  'appointments',
   'ombudsman',
 ] as const;
 const injectedRtkApi = api
@@ -207,6 +209,78 @@ const injectedRtkApi = api
         query: () => ({ url: `/retirement-rules` }),
         providesTags: ['retirement'],
       }),
+      listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
+        query: () => ({ url: `/branches` }),
+        providesTags: ['branches'],
+      }),
+      listMunicipalities: build.query<ListMunicipalitiesApiResponse, ListMunicipalitiesApiArg>({
+        query: (queryArg) => ({
+          url: `/municipalities`,
+          params: {
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ['branches'],
+      }),
+      listAppointments: build.query<ListAppointmentsApiResponse, ListAppointmentsApiArg>({
+        query: () => ({ url: `/appointments` }),
+        providesTags: ['appointments'],
+      }),
+      bookAppointment: build.mutation<BookAppointmentApiResponse, BookAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: 'POST',
+          body: queryArg.appointmentBooking,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'requests'],
+      }),
+      listBranchAvailability: build.query<
+        ListBranchAvailabilityApiResponse,
+        ListBranchAvailabilityApiArg
+      >({
+        query: () => ({ url: `/slots/availability` }),
+        providesTags: ['appointments'],
+      }),
+      listFreeDates: build.query<ListFreeDatesApiResponse, ListFreeDatesApiArg>({
+        query: (queryArg) => ({
+          url: `/slots/dates`,
+          params: {
+            branchId: queryArg.branchId,
+          },
+        }),
+        providesTags: ['appointments'],
+      }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          params: {
+            branchId: queryArg.branchId,
+            localDate: queryArg.localDate,
+          },
+        }),
+        providesTags: ['appointments'],
+      }),
+      rescheduleAppointment: build.mutation<
+        RescheduleAppointmentApiResponse,
+        RescheduleAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/reschedule`,
+          method: 'POST',
+          body: queryArg.slotChoice,
+        }),
+        invalidatesTags: ['appointments', 'requests'],
+      }),
+      cancelAppointment: build.mutation<CancelAppointmentApiResponse, CancelAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['appointments', 'requests'],
+      }),
       listOmbudsmanMessages: build.query<
         ListOmbudsmanMessagesApiResponse,
         ListOmbudsmanMessagesApiArg
@@ -337,6 +411,42 @@ export type ListContributionPeriodsApiArg = void;
 export type ListRetirementRulesApiResponse =
   /** status 200 Successful Response */ RetirementRuleView[];
 export type ListRetirementRulesApiArg = void;
+export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchView[];
+export type ListBranchesApiArg = void;
+export type ListMunicipalitiesApiResponse =
+  /** status 200 Successful Response */ MunicipalityView[];
+export type ListMunicipalitiesApiArg = {
+  state: StateCode;
+};
+export type ListAppointmentsApiResponse = /** status 200 Successful Response */ AppointmentView[];
+export type ListAppointmentsApiArg = void;
+export type BookAppointmentApiResponse = /** status 201 Successful Response */ AppointmentView;
+export type BookAppointmentApiArg = {
+  'Idempotency-Key': string;
+  appointmentBooking: AppointmentBooking;
+};
+export type ListBranchAvailabilityApiResponse =
+  /** status 200 Successful Response */ BranchAvailability[];
+export type ListBranchAvailabilityApiArg = void;
+export type ListFreeDatesApiResponse = /** status 200 Successful Response */ string[];
+export type ListFreeDatesApiArg = {
+  branchId: string;
+};
+export type ListSlotsApiResponse = /** status 200 Successful Response */ SlotView[];
+export type ListSlotsApiArg = {
+  branchId: string;
+  localDate?: string | null;
+};
+export type RescheduleAppointmentApiResponse =
+  /** status 200 Successful Response */ AppointmentView;
+export type RescheduleAppointmentApiArg = {
+  appointmentId: string;
+  slotChoice: SlotChoice;
+};
+export type CancelAppointmentApiResponse = /** status 200 Successful Response */ AppointmentView;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+};
 export type ListOmbudsmanMessagesApiResponse = /** status 200 Successful Response */ OmbudsmanPage;
 export type ListOmbudsmanMessagesApiArg = {
   /** `nextCursor` of the last page */
@@ -400,6 +510,13 @@ export type Problem = {
   status: number;
   code:
     | 'account_exists'
+    | 'appointment_not_booked'
+    | 'appointment_not_started'
+    | 'assessment_already_attended'
+    | 'assessment_already_booked'
+    | 'assessment_not_required'
+    | 'branch_without_assessments'
+    | 'change_deadline_passed'
     | 'contact_phone_missing'
     | 'email_in_use'
     | 'identity_mismatch'
@@ -426,6 +543,7 @@ export type Problem = {
     | 'retirement_already_requested'
     | 'service_not_offered'
     | 'service_unavailable'
+    | 'slot_unavailable'
     | 'throttled'
     | 'too_many_photos'
     | 'too_many_pixels'
@@ -827,6 +945,65 @@ export type RetirementRuleView = {
   cutoffDate: string | null;
   countsReducedRate: boolean;
 };
+export type BranchView = {
+  id: string;
+  name: string;
+  state: StateCode;
+  city: string;
+  address: string;
+  lat: number;
+  lng: number;
+  hours: string;
+  offersAssessment: boolean;
+};
+export type MunicipalityView = {
+  ibgeCode: string;
+  name: string;
+  lat: number;
+  lng: number;
+};
+export type AppointmentStatus = 'booked' | 'cancelled' | 'attended' | 'missed';
+export type AppointmentView = {
+  start: string;
+  /** The date of `start` at the branch */
+  localDate: string;
+  /** The time of `start` at the branch, as HH:MM:SS */
+  localTime: string;
+  id: string;
+  requestId: string;
+  protocol: string;
+  serviceName: string;
+  slotId: string;
+  status: AppointmentStatus;
+  branch: BranchView;
+  /** The user's last instant to reschedule or cancel */
+  changeDeadline: string;
+  /** Who last rescheduled or cancelled it */
+  changedBy: EventAuthor | null;
+  /** The operator's reason for that change */
+  changeMessage: string | null;
+  createdAt: string;
+};
+export type AppointmentBooking = {
+  slotId: string;
+  requestId: string;
+};
+export type BranchAvailability = {
+  branchId: string;
+  nextFreeDate: string;
+};
+export type SlotView = {
+  start: string;
+  /** The date of `start` at the branch */
+  localDate: string;
+  /** The time of `start` at the branch, as HH:MM:SS */
+  localTime: string;
+  id: string;
+  branchId: string;
+};
+export type SlotChoice = {
+  slotId: string;
+};
 export type OmbudsmanKind = 'suggestion' | 'compliment' | 'complaint' | 'request';
 export type OmbudsmanStatus = 'received' | 'answered' | 'closed';
 export type OmbudsmanSummary = {
@@ -892,6 +1069,15 @@ export const {
   useGetUploadQuery,
   useListContributionPeriodsQuery,
   useListRetirementRulesQuery,
+  useListBranchesQuery,
+  useListMunicipalitiesQuery,
+  useListAppointmentsQuery,
+  useBookAppointmentMutation,
+  useListBranchAvailabilityQuery,
+  useListFreeDatesQuery,
+  useListSlotsQuery,
+  useRescheduleAppointmentMutation,
+  useCancelAppointmentMutation,
   useListOmbudsmanMessagesQuery,
   useCreateOmbudsmanMessageMutation,
   useGetOmbudsmanMessageQuery,
