@@ -1,0 +1,86 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Row, Text, any_, bindparam, delete, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amparo.database import Executor
+from amparo.errors import FieldError, InvalidFieldsError, NotFoundError
+from amparo.persons.models import InsuredPerson
+from amparo.retirement.models import ContributionPeriod
+from amparo.retirement.schemas import PeriodInput
+from amparo.schemas import FieldErrorCode
+
+SELECT_PERIODS = (
+    select(ContributionPeriod.__table__)
+    .where(ContributionPeriod.person_id == bindparam("person_id"))
+    .order_by(ContributionPeriod.start_date, ContributionPeriod.id)
+)
+SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
+    InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
+)
+REPLACED_COLUMNS = [
+    column for column in ContributionPeriod.__table__.c if column.name not in {"id", "source_id"}
+]
+
+
+async def load_periods(executor: Executor, *, person_id: UUID) -> Sequence[Row[Any]]:
+    return (await executor.execute(SELECT_PERIODS, {"person_id": person_id})).all()
+
+
+async def upsert_periods(session: AsyncSession, rows: Sequence[PeriodInput]) -> int:
+    """Create or replace periods by source id, and return how many changed.
+
+    Of rows that share a source id, the last one wins. An unknown CPF raises InvalidFieldsError
+    with the field `periods.<index>.cpf`, before anything is written.
+    """
+    if not rows:
+        return 0
+    person_ids = await _load_person_ids(session, rows)
+    values_by_source_id = {
+        row.source_id: {**row.model_dump(exclude={"cpf"}), "person_id": person_ids[row.cpf]}
+        for row in rows
+    }
+    statement = insert(ContributionPeriod)
+    new_values = {column.name: statement.excluded[column.name] for column in REPLACED_COLUMNS}
+    changed_ids = await session.scalars(
+        statement.on_conflict_do_update(
+            index_elements=[ContributionPeriod.source_id],
+            set_=new_values,
+            where=tuple_(*REPLACED_COLUMNS).is_distinct_from(tuple_(*new_values.values())),
+        )
+        .returning(ContributionPeriod.id)
+        # Without this, the ORM starts a new statement wherever a row's null columns differ.
+        .execution_options(render_nulls=True),
+        list(values_by_source_id.values()),
+    )
+    return len(changed_ids.all())
+
+
+async def delete_period(session: AsyncSession, *, source_id: str) -> None:
+    deleted_id = await session.scalar(
+        delete(ContributionPeriod)
+        .where(ContributionPeriod.source_id == source_id)
+        .returning(ContributionPeriod.id)
+    )
+    if deleted_id is None:
+        raise NotFoundError("No contribution period has this sourceId")
+
+
+async def _load_person_ids(session: AsyncSession, rows: Sequence[PeriodInput]) -> dict[str, UUID]:
+    result = await session.execute(SELECT_PERSON_IDS, {"cpfs": list({row.cpf for row in rows})})
+    person_ids = {person.cpf: person.id for person in result}
+    errors = [
+        FieldError(
+            field=f"periods.{index}.cpf",
+            code=FieldErrorCode.INVALID,
+            message="No insured person has this CPF",
+        )
+        for index, row in enumerate(rows)
+        if row.cpf not in person_ids
+    ]
+    if errors:
+        raise InvalidFieldsError(*errors)
+    return person_ids
