@@ -950,13 +950,26 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("device_credential_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
+            ["device_credential_id"],
+            ["device_credentials.id"],
+            name=op.f("fk_user_sessions_device_credential_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_device_credential_id"),
+        "user_sessions",
+        ["device_credential_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
