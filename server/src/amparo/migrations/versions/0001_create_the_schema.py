@@ -313,6 +313,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("person_id", name=op.f("pk_bank_accounts")),
     )
     op.create_table(
+        "benefits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("monthly_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_retirement", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_benefits_end_not_before_start")),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_benefits_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_benefits")),
+        sa.UniqueConstraint("number", name=op.f("uq_benefits_number")),
+    )
+    op.create_index(op.f("ix_benefits_person_id"), "benefits", ["person_id"], unique=False)
+    op.create_table(
         "contribution_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("source_id", sa.Text(), nullable=False),
@@ -719,6 +738,41 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "declarations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("benefit_id", sa.Uuid(), nullable=False),
+        sa.Column("period_from", sa.Date(), nullable=False),
+        sa.Column("period_to", sa.Date(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verification_code", sa.Text(), nullable=False),
+        sa.Column("verification_url", sa.Text(), nullable=False),
+        sa.Column("qr_code", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("holder_social_name", sa.Text(), nullable=True),
+        sa.Column("holder_cpf", sa.Text(), nullable=False),
+        sa.Column("benefit_number", sa.Text(), nullable=False),
+        sa.Column("benefit_kind", sa.Text(), nullable=False),
+        sa.Column("benefit_start_date", sa.Date(), nullable=False),
+        sa.Column("benefit_end_date", sa.Date(), nullable=True),
+        sa.Column("benefit_active", sa.Boolean(), nullable=False),
+        sa.Column("monthly_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["benefit_id"], ["benefits.id"], name=op.f("fk_declarations_benefit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_declarations_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_declarations")),
+        sa.UniqueConstraint("verification_code", name=op.f("uq_declarations_verification_code")),
+    )
+    op.create_index(
+        op.f("ix_declarations_person_id_issued_at_id"),
+        "declarations",
+        ["person_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "device_credentials",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -944,6 +998,45 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_request_events_request_id"), "request_events", ["request_id"], unique=False
+    )
+    op.create_table(
+        "statement_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("benefit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "income_tax",
+                "benefit_payment",
+                "contribution",
+                "payroll_loan",
+                name="statementtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("meta", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["benefit_id"], ["benefits.id"], name=op.f("fk_statement_entries_benefit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["insured_persons.id"], name=op.f("fk_statement_entries_person_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement_entries")),
+        sa.UniqueConstraint(
+            "person_id",
+            "type",
+            "reference",
+            "benefit_id",
+            "line_index",
+            name="uq_statement_entries_line_key",
+        ),
     )
     op.create_table(
         "user_sessions",
