@@ -5,9 +5,13 @@ export const addTagTypes = [
   'accounts',
   'password_reset',
   'profile',
+  'devices',
   'catalogue',
   'uploads',
   'retirement',
+  'benefits',
+  'statements',
+  'declarations',
   'branches',
   'appointments',
   'ombudsman',
@@ -113,6 +117,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      createDeviceSession: build.mutation<
+        CreateDeviceSessionApiResponse,
+        CreateDeviceSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/device`,
+          method: 'POST',
+          body: queryArg.deviceSecretInput,
+        }),
+        invalidatesTags: [],
+      }),
       deleteCurrentSession: build.mutation<
         DeleteCurrentSessionApiResponse,
         DeleteCurrentSessionApiArg
@@ -177,6 +192,70 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['profile'],
       }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: 'PUT',
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      exportAccount: build.mutation<ExportAccountApiResponse, ExportAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/account/export`,
+          method: 'POST',
+          body: queryArg.passwordConfirmation,
+        }),
+        invalidatesTags: [],
+      }),
+      closeAccount: build.mutation<CloseAccountApiResponse, CloseAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/account/closure`,
+          method: 'POST',
+          body: queryArg.passwordConfirmation,
+        }),
+        invalidatesTags: [],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/devices` }),
+        providesTags: ['devices'],
+      }),
+      issueDeviceCredential: build.mutation<
+        IssueDeviceCredentialApiResponse,
+        IssueDeviceCredentialApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/current/credential`,
+          method: 'PUT',
+          body: queryArg.passwordConfirmation,
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      revokeDeviceCredential: build.mutation<
+        RevokeDeviceCredentialApiResponse,
+        RevokeDeviceCredentialApiArg
+      >({
+        query: () => ({ url: `/devices/current/credential`, method: 'DELETE' }),
+        invalidatesTags: ['devices'],
+      }),
+      linkDeviceCredential: build.mutation<
+        LinkDeviceCredentialApiResponse,
+        LinkDeviceCredentialApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/current/credential/link`,
+          method: 'POST',
+          body: queryArg.deviceSecretInput,
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      signOutDevice: build.mutation<SignOutDeviceApiResponse, SignOutDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/devices/${encodeURIComponent(String(queryArg.deviceId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['devices'],
+      }),
       listServiceTypes: build.query<ListServiceTypesApiResponse, ListServiceTypesApiArg>({
         query: () => ({ url: `/service-types` }),
         providesTags: ['catalogue'],
@@ -208,6 +287,46 @@ const injectedRtkApi = api
       listRetirementRules: build.query<ListRetirementRulesApiResponse, ListRetirementRulesApiArg>({
         query: () => ({ url: `/retirement-rules` }),
         providesTags: ['retirement'],
+      }),
+      listBenefits: build.query<ListBenefitsApiResponse, ListBenefitsApiArg>({
+        query: () => ({ url: `/benefits` }),
+        providesTags: ['benefits'],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/statements`,
+          params: {
+            type: queryArg['type'],
+            benefitId: queryArg.benefitId,
+            first: queryArg.first,
+            last: queryArg.last,
+          },
+        }),
+        providesTags: ['statements'],
+      }),
+      listLatestPayments: build.query<ListLatestPaymentsApiResponse, ListLatestPaymentsApiArg>({
+        query: () => ({ url: `/statements/latest-payments` }),
+        providesTags: ['statements'],
+      }),
+      listDeclarations: build.query<ListDeclarationsApiResponse, ListDeclarationsApiArg>({
+        query: (queryArg) => ({
+          url: `/declarations`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['declarations'],
+      }),
+      createDeclaration: build.mutation<CreateDeclarationApiResponse, CreateDeclarationApiArg>({
+        query: (queryArg) => ({
+          url: `/declarations`,
+          method: 'POST',
+          body: queryArg.declarationInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['declarations'],
       }),
       listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
         query: () => ({ url: `/branches` }),
@@ -366,6 +485,10 @@ export type CreateSessionApiResponse = /** status 201 Successful Response */ Ses
 export type CreateSessionApiArg = {
   signInInput: SignInInput;
 };
+export type CreateDeviceSessionApiResponse = /** status 201 Successful Response */ SessionGrant;
+export type CreateDeviceSessionApiArg = {
+  deviceSecretInput: DeviceSecretInput;
+};
 export type DeleteCurrentSessionApiResponse = unknown;
 export type DeleteCurrentSessionApiArg = void;
 export type RecordSessionActivityApiResponse = unknown;
@@ -392,6 +515,35 @@ export type ConfirmEmailChangeApiResponse = /** status 200 Successful Response *
 export type ConfirmEmailChangeApiArg = {
   emailChangeConfirmation: EmailChangeConfirmation;
 };
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type ExportAccountApiResponse = /** status 200 Successful Response */ AccountExport;
+export type ExportAccountApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type CloseAccountApiResponse = unknown;
+export type CloseAccountApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type ListDevicesApiResponse = /** status 200 Successful Response */ Device[];
+export type ListDevicesApiArg = void;
+export type IssueDeviceCredentialApiResponse =
+  /** status 200 Successful Response */ DeviceCredentialGrant;
+export type IssueDeviceCredentialApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type RevokeDeviceCredentialApiResponse = unknown;
+export type RevokeDeviceCredentialApiArg = void;
+export type LinkDeviceCredentialApiResponse = unknown;
+export type LinkDeviceCredentialApiArg = {
+  deviceSecretInput: DeviceSecretInput;
+};
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  deviceId: string;
+};
 export type ListServiceTypesApiResponse = /** status 200 Successful Response */ ServiceTypeView[];
 export type ListServiceTypesApiArg = void;
 export type CreateUploadApiResponse = /** status 201 Successful Response */ UploadReceipt;
@@ -411,6 +563,30 @@ export type ListContributionPeriodsApiArg = void;
 export type ListRetirementRulesApiResponse =
   /** status 200 Successful Response */ RetirementRuleView[];
 export type ListRetirementRulesApiArg = void;
+export type ListBenefitsApiResponse = /** status 200 Successful Response */ BenefitRecord[];
+export type ListBenefitsApiArg = void;
+export type GetStatementApiResponse = /** status 200 Successful Response */ Statement;
+export type GetStatementApiArg = {
+  type: StatementType;
+  /** Default: every benefit */
+  benefitId?: string | null;
+  /** YYYY for income tax, else YYYY-MM */
+  first?: string | null;
+  /** Default: the newest on record */
+  last?: string | null;
+};
+export type ListLatestPaymentsApiResponse = /** status 200 Successful Response */ LatestPayment[];
+export type ListLatestPaymentsApiArg = void;
+export type ListDeclarationsApiResponse = /** status 200 Successful Response */ DeclarationPage;
+export type ListDeclarationsApiArg = {
+  /** `nextCursor` of the last page */
+  cursor?: string | null;
+};
+export type CreateDeclarationApiResponse = /** status 201 Successful Response */ DeclarationRecord;
+export type CreateDeclarationApiArg = {
+  'Idempotency-Key': string;
+  declarationInput: DeclarationInput;
+};
 export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchView[];
 export type ListBranchesApiArg = void;
 export type ListMunicipalitiesApiResponse =
@@ -524,6 +700,7 @@ export type Problem = {
     | 'incomplete_bank_details'
     | 'insufficient_record'
     | 'internal_error'
+    | 'invalid_device_credential'
     | 'invalid_email_code'
     | 'invalid_fields'
     | 'invalid_photo'
@@ -534,6 +711,7 @@ export type Problem = {
     | 'not_found'
     | 'operator_name_taken'
     | 'payload_too_large'
+    | 'period_outside_benefit'
     | 'period_review_outdated'
     | 'questions_expired'
     | 'registration_expired'
@@ -766,6 +944,9 @@ export type SignInInput = {
   password: string;
   deviceName: string;
 };
+export type DeviceSecretInput = {
+  secret: string;
+};
 export type PasswordResetInput = {
   identifier: string;
 };
@@ -827,6 +1008,31 @@ export type EmailChangeInput = {
 export type EmailChangeConfirmation = {
   email: string;
   code: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type AccountExport = {
+  exportedAt: string;
+  tables: {
+    [key: string]: {
+      [key: string]: unknown;
+    }[];
+  };
+};
+export type PasswordConfirmation = {
+  password: string;
+};
+export type Device = {
+  id: string;
+  name: string;
+  isCurrent: boolean;
+  hasBiometrics: boolean;
+  lastActiveAt: string;
+};
+export type DeviceCredentialGrant = {
+  secret: string;
 };
 export type ServiceScreen =
   | 'payments_statement'
@@ -945,6 +1151,128 @@ export type RetirementRuleView = {
   cutoffDate: string | null;
   countsReducedRate: boolean;
 };
+export type BenefitRecord = {
+  id: string;
+  number: string;
+  kind: string;
+  startDate: string;
+  endDate: string | null;
+  monthlyAmount: string;
+  active: boolean;
+  isRetirement: boolean;
+};
+export type ReferenceRange = {
+  first: string;
+  last: string;
+};
+export type StatementType = 'income_tax' | 'benefit_payment' | 'contribution' | 'payroll_loan';
+export type ContributionMeta = {
+  kind: 'contribution';
+  startDate: string;
+  endDate: string | null;
+  category: ContributionCategory;
+  indicator: string | null;
+};
+export type CreditMeta = {
+  kind: 'credit';
+  code: string;
+};
+export type DeductionMeta = {
+  kind: 'deduction';
+  code: string;
+  creditor: string;
+  contract: string | null;
+  /** It was absent the month before */
+  isNew: boolean;
+};
+export type IncomeTaxGroup = 'taxable' | 'withheld' | 'exempt' | 'thirteenth';
+export type IncomeTaxMeta = {
+  kind: 'income_tax';
+  group: IncomeTaxGroup;
+};
+export type PayrollLoanMeta = {
+  kind: 'payroll_loan';
+  bank: string;
+  contract: string;
+  principal: string;
+  paidInstalmentCount: number;
+  instalmentCount: number;
+  monthlyRatePercent: string;
+};
+export type StatementEntry = {
+  id: string;
+  benefitId: string | null;
+  type: StatementType;
+  reference: string;
+  description: string;
+  /** Never negative: `meta.kind` tells a deduction from a credit */
+  amount: string;
+  meta:
+    | ({
+        kind: 'contribution';
+      } & ContributionMeta)
+    | ({
+        kind: 'credit';
+      } & CreditMeta)
+    | ({
+        kind: 'deduction';
+      } & DeductionMeta)
+    | ({
+        kind: 'income_tax';
+      } & IncomeTaxMeta)
+    | ({
+        kind: 'payroll_loan';
+      } & PayrollLoanMeta);
+};
+export type LoanMargin = {
+  percent: string;
+  amount: string;
+};
+export type Statement = {
+  /** What `entries` covers */
+  range: ReferenceRange | null;
+  /** The oldest and newest on record */
+  availableRange: ReferenceRange | null;
+  entries: StatementEntry[];
+  loanMargin: LoanMargin | null;
+};
+export type LatestPayment = {
+  benefitId: string;
+  benefitKind: string;
+  reference: string;
+  netAmount: string;
+  newDeductionCount: number;
+};
+export type DeclarationRecord = {
+  id: string;
+  benefitId: string;
+  periodFrom: string;
+  periodTo: string;
+  issuedAt: string;
+  verificationCode: string;
+  /** The public page where the code is typed */
+  verificationUrl: string;
+  /** A PNG data URI that opens that page with the code */
+  qrCode: string;
+  holderName: string;
+  holderSocialName: string | null;
+  holderCpf: string;
+  benefitNumber: string;
+  benefitKind: string;
+  benefitStartDate: string;
+  benefitEndDate: string | null;
+  benefitActive: boolean;
+  monthlyAmount: string;
+};
+export type DeclarationPage = {
+  items: DeclarationRecord[];
+  nextCursor: string | null;
+};
+export type DeclarationInput = {
+  benefitId: string;
+  periodFrom: string;
+  periodTo: string;
+};
 export type BranchView = {
   id: string;
   name: string;
@@ -1056,6 +1384,7 @@ export const {
   useRedeemRegistrationCodeMutation,
   useCreateAccountMutation,
   useCreateSessionMutation,
+  useCreateDeviceSessionMutation,
   useDeleteCurrentSessionMutation,
   useRecordSessionActivityMutation,
   useRequestPasswordResetMutation,
@@ -1064,11 +1393,24 @@ export const {
   useUpdateProfileMutation,
   useRequestEmailChangeMutation,
   useConfirmEmailChangeMutation,
+  useChangePasswordMutation,
+  useExportAccountMutation,
+  useCloseAccountMutation,
+  useListDevicesQuery,
+  useIssueDeviceCredentialMutation,
+  useRevokeDeviceCredentialMutation,
+  useLinkDeviceCredentialMutation,
+  useSignOutDeviceMutation,
   useListServiceTypesQuery,
   useCreateUploadMutation,
   useGetUploadQuery,
   useListContributionPeriodsQuery,
   useListRetirementRulesQuery,
+  useListBenefitsQuery,
+  useGetStatementQuery,
+  useListLatestPaymentsQuery,
+  useListDeclarationsQuery,
+  useCreateDeclarationMutation,
   useListBranchesQuery,
   useListMunicipalitiesQuery,
   useListAppointmentsQuery,
