@@ -1,0 +1,95 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amparo.benefits.models import Benefit
+from amparo.benefits.schemas import BenefitInput, BenefitRecord
+from amparo.database import Executor
+from amparo.errors import FieldError, InvalidFieldsError
+from amparo.persons.models import InsuredPerson
+from amparo.schemas import FieldErrorCode
+
+REPLACEABLE_COLUMNS = (
+    "kind",
+    "start_date",
+    "end_date",
+    "monthly_amount",
+    "active",
+    "is_retirement",
+)
+
+SELECT_BENEFITS = (
+    select(Benefit.__table__)
+    .where(Benefit.person_id == bindparam("person_id"))
+    .order_by(Benefit.active.desc(), Benefit.start_date.desc(), Benefit.number)
+)
+SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
+    InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
+)
+SELECT_HOLDER_IDS = select(Benefit.number, Benefit.person_id).where(
+    Benefit.number == any_(bindparam("numbers", type_=ARRAY(Text)))
+)
+
+
+async def load_benefits(executor: Executor, *, person_id: UUID) -> list[BenefitRecord]:
+    rows = await executor.execute(SELECT_BENEFITS, {"person_id": person_id})
+    return [BenefitRecord.model_validate(row) for row in rows]
+
+
+async def upsert_benefits(session: AsyncSession, rows: Sequence[BenefitInput]) -> int:
+    """Create or replace benefits by number, and return how many changed.
+
+    The last row of a repeated number wins. Raises InvalidFieldsError, with fields such as `3.cpf`
+    and before any write, for an unknown CPF or a number that another person holds.
+    """
+    if not rows:
+        return 0
+    person_ids = await resolve_person_ids(session, rows)
+    values_by_number = {
+        row.number: row.model_dump(exclude={"cpf"}) | {"person_id": person_ids[row.cpf]}
+        for row in rows
+    }
+    statement = insert(Benefit)
+    new_values = {name: statement.excluded[name] for name in REPLACEABLE_COLUMNS}
+    stored_values = (Benefit.__table__.c[name] for name in REPLACEABLE_COLUMNS)
+    changed_ids = await session.scalars(
+        statement.on_conflict_do_update(
+            index_elements=[Benefit.number],
+            set_=new_values,
+            where=(Benefit.person_id == statement.excluded.person_id)
+            & tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values())),
+        )
+        .returning(Benefit.id)
+        .execution_options(render_nulls=True),
+        # Sorted, so that concurrent batches lock rows in the same order.
+        [values_by_number[number] for number in sorted(values_by_number)],
+    )
+    return len(changed_ids.all())
+
+
+async def resolve_person_ids(
+    session: AsyncSession, rows: Sequence[BenefitInput]
+) -> dict[str, UUID]:
+    """Return the person id of each row's CPF, after checking that the row's number can be theirs."""
+    persons = await session.execute(SELECT_PERSON_IDS, {"cpfs": [row.cpf for row in rows]})
+    holders = await session.execute(SELECT_HOLDER_IDS, {"numbers": [row.number for row in rows]})
+    person_ids = {person.cpf: person.id for person in persons}
+    holder_ids = {benefit.number: benefit.person_id for benefit in holders}
+
+    errors = []
+    for index, row in enumerate(rows):
+        person_id = person_ids.get(row.cpf)
+        if person_id is None:
+            errors.append(build_row_error(index, "cpf", "No insured person has this CPF"))
+        elif holder_ids.setdefault(row.number, person_id) != person_id:
+            errors.append(build_row_error(index, "number", "Another person holds this benefit"))
+    if errors:
+        raise InvalidFieldsError(*errors)
+    return person_ids
+
+
+def build_row_error(index: int, field_name: str, message: str) -> FieldError:
+    return FieldError(field=f"{index}.{field_name}", code=FieldErrorCode.INVALID, message=message)
