@@ -454,6 +454,13 @@ def upgrade() -> None:
         ["person_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["person_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_table(
         "registration_codes",
         sa.Column("person_id", sa.Uuid(), nullable=False),
@@ -552,6 +559,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("requirement_due_date", sa.Date(), nullable=True),
+        sa.Column("reminded_due_date", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
