@@ -29,3 +29,14 @@ async def test_session_ends_after_16_idle_minutes(user, time_machine):
 
     with pytest.raises(UnauthenticatedError):
         await load_caller_by_token(token)
+
+
+async def test_activity_call_restarts_the_idle_timeout_at_once(create_client, user, time_machine):
+    token = await sign_in_user(user)
+    time_machine.move_to(get_current_time() + timedelta(seconds=20))
+    await create_client(token).post("/sessions/current/activity")
+    time_machine.move_to(get_current_time() + timedelta(minutes=14, seconds=50))
+
+    caller = await load_caller_by_token(token)
+
+    assert caller.user_id == user.id

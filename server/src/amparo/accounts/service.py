@@ -1,4 +1,4 @@
-"""Creates and recovers accounts, and replaces passwords."""
+"""Creates, recovers and closes accounts, and replaces passwords."""
 
 from uuid import UUID
 
@@ -99,3 +99,10 @@ def enqueue_notice(session: AsyncSession, *, user_id: UUID, recipient: str, temp
         recipient=recipient,
         template_name=template,
     )
+
+
+async def close_account(session: AsyncSession, *, user_id: UUID) -> None:
+    """Delete the login, with every row that has its user_id. The person's records stay."""
+    email = await session.scalar(delete(User).where(User.id == user_id).returning(User.email))
+    if email is not None:
+        enqueue_notice(session, user_id=user_id, recipient=email, template="account_closed")

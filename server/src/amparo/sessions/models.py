@@ -15,6 +15,9 @@ class UserSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     device_name: Mapped[str]
+    device_credential_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("device_credentials.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[CreationTime]
     last_active_at: Mapped[CreationTime]
     expires_at: Mapped[datetime] = mapped_column(index=True)

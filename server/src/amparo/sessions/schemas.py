@@ -11,6 +11,10 @@ class SignInInput(RequestModel):
     device_name: ShortText
 
 
+class DeviceSecretInput(RequestModel):
+    secret: ShortText
+
+
 class SessionGrant(ResponseModel):
     token: str
     user_id: UUID

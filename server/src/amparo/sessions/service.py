@@ -1,11 +1,12 @@
 """Session lifetime. A token is a JWT that names a row of user_sessions."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.clock import get_current_time
@@ -23,6 +24,11 @@ TOKEN_ALGORITHM = "HS256"
 SELECT_SESSION = select(
     UserSession.user_id, UserSession.last_active_at, UserSession.expires_at
 ).where(UserSession.id == bindparam("session_id"))
+SELECT_LIVE_SESSION_IDS = select(UserSession.id).where(
+    UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+    UserSession.expires_at > bindparam("now"),
+    UserSession.last_active_at > bindparam("idle_cutoff"),
+)
 UPDATE_ACTIVITY = (
     update(UserSession)
     .where(UserSession.id == bindparam("session_id"))
@@ -37,11 +43,18 @@ class Caller:
     last_active_at: datetime
 
 
-async def open_session(session: AsyncSession, *, user_id: UUID, device_name: str) -> SessionGrant:
+async def open_session(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    device_name: str,
+    device_credential_id: UUID | None = None,
+) -> SessionGrant:
     user_session = UserSession(
         id=uuid4(),
         user_id=user_id,
         device_name=device_name,
+        device_credential_id=device_credential_id,
         expires_at=get_current_time() + MAX_SESSION_AGE,
     )
     session.add(user_session)
@@ -68,10 +81,20 @@ async def load_caller(executor: Executor, *, session_id: UUID) -> Caller:
     return Caller(row.user_id, session_id, row.last_active_at)
 
 
-async def record_activity(executor: Executor, *, caller: Caller) -> None:
+async def find_live_session_ids(executor: Executor, *, session_ids: Collection[UUID]) -> set[UUID]:
+    """Return the `session_ids` that have not ended, without counting this as activity."""
     now = get_current_time()
-    if now - caller.last_active_at >= ACTIVITY_WRITE_INTERVAL:
-        await executor.execute(UPDATE_ACTIVITY, {"session_id": caller.session_id, "now": now})
+    parameters = {"session_ids": list(session_ids), "now": now, "idle_cutoff": now - IDLE_TIMEOUT}
+    return set(await executor.scalars(SELECT_LIVE_SESSION_IDS, parameters))
+
+
+async def record_activity(executor: Executor, *, caller: Caller) -> None:
+    if get_current_time() - caller.last_active_at >= ACTIVITY_WRITE_INTERVAL:
+        await restart_idle_timeout(executor, session_id=caller.session_id)
+
+
+async def restart_idle_timeout(executor: Executor, *, session_id: UUID) -> None:
+    await executor.execute(UPDATE_ACTIVITY, {"session_id": session_id, "now": get_current_time()})
 
 
 async def end_sessions(
