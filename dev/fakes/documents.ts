@@ -1,21 +1,28 @@
-import type { Documents, PdfDocument } from '../../src/platform/documents';
+import type { Documents, PdfDocument, TextFile } from '../../src/platform/documents';
 
 export interface FakeDocuments extends Documents {
-  /** The documents that were shared and not deleted, oldest first. */
-  storedDocuments: PdfDocument[];
-  /** When set, `sharePdf` rejects with it. */
+  /** The files that were shared and not deleted, oldest first. */
+  sharedPdfs: PdfDocument[];
+  sharedTextFiles: TextFile[];
+  /** When set, sharing rejects with it. */
   shareError?: Error;
 }
 
 export function createDocuments(): FakeDocuments {
   const documents: FakeDocuments = {
-    storedDocuments: [],
+    sharedPdfs: [],
+    sharedTextFiles: [],
     async sharePdf(pdfDocument) {
       if (documents.shareError) throw documents.shareError;
-      documents.storedDocuments.push(pdfDocument);
+      documents.sharedPdfs.push(pdfDocument);
+    },
+    async shareTextFile(textFile) {
+      if (documents.shareError) throw documents.shareError;
+      documents.sharedTextFiles.push(textFile);
     },
     async deleteAllDocuments() {
-      documents.storedDocuments = [];
+      documents.sharedPdfs = [];
+      documents.sharedTextFiles = [];
     },
   };
   return documents;

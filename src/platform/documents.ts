@@ -4,9 +4,16 @@ export interface PdfDocument {
   html: string;
 }
 
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
 export interface Documents {
   /** Prints to an A4 PDF and opens the share sheet. Dismissing the sheet resolves too. */
   sharePdf(pdfDocument: PdfDocument): Promise<void>;
-  /** Deletes every PDF that `sharePdf` wrote. */
+  shareTextFile(textFile: TextFile): Promise<void>;
+  /** Deletes every file that was written for sharing. */
   deleteAllDocuments(): Promise<void>;
 }

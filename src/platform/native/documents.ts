@@ -26,6 +26,13 @@ export function createDocuments(): Documents {
       await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
 
+    async shareTextFile({ fileName, mimeType, text }) {
+      const file = new File(Paths.cache, PRINT_DIRECTORY_NAME, fileName);
+      file.create({ intermediates: true, overwrite: true });
+      await file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    },
+
     async deleteAllDocuments() {
       const directory = new Directory(Paths.cache, PRINT_DIRECTORY_NAME);
       if (directory.exists) directory.delete();

@@ -73,7 +73,7 @@ async def upsert_benefits(session: AsyncSession, rows: Sequence[BenefitInput]) -
 async def resolve_person_ids(
     session: AsyncSession, rows: Sequence[BenefitInput]
 ) -> dict[str, UUID]:
-    """Return the person id of each row's CPF, after checking that the row's number can be theirs."""
+    """Map each row's CPF to a person id, after checking that its number can be theirs."""
     persons = await session.execute(SELECT_PERSON_IDS, {"cpfs": [row.cpf for row in rows]})
     holders = await session.execute(SELECT_HOLDER_IDS, {"numbers": [row.number for row in rows]})
     person_ids = {person.cpf: person.id for person in persons}
