@@ -15,6 +15,7 @@ export const addTagTypes = [
   'branches',
   'appointments',
   'ombudsman',
+  'notifications',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -432,6 +433,46 @@ const injectedRtkApi = api
         }),
         providesTags: ['ombudsman'],
       }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      markNotificationsReadThrough: build.mutation<
+        MarkNotificationsReadThroughApiResponse,
+        MarkNotificationsReadThroughApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read-through`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      requireLiveUpgrade: build.query<RequireLiveUpgradeApiResponse, RequireLiveUpgradeApiArg>({
+        query: () => ({ url: `/live` }),
+        providesTags: ['notifications'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -638,6 +679,23 @@ export type GetOmbudsmanMessageApiResponse = /** status 200 Successful Response 
 export type GetOmbudsmanMessageApiArg = {
   messageId: string;
 };
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ InboxPage;
+export type ListNotificationsApiArg = {
+  /** `nextCursor` of the last page */
+  cursor?: string | null;
+};
+export type CountUnreadNotificationsApiResponse = /** status 200 Successful Response */ UnreadCount;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type MarkNotificationsReadThroughApiResponse = unknown;
+export type MarkNotificationsReadThroughApiArg = {
+  notificationId: string;
+};
+export type RequireLiveUpgradeApiResponse = unknown;
+export type RequireLiveUpgradeApiArg = void;
 export type ServiceCategory =
   'benefits' | 'retirement' | 'statements' | 'medical_assessment' | 'registration' | 'other';
 export type RequestStatus =
@@ -726,6 +784,7 @@ export type Problem = {
     | 'too_many_photos'
     | 'too_many_pixels'
     | 'unauthenticated'
+    | 'upgrade_required'
     | 'upload_unavailable'
     | 'wrong_answers'
     | 'wrong_credentials'
@@ -1372,6 +1431,47 @@ export type OmbudsmanMessageInput = {
   /** One of the caller's requests */
   requestId?: string | null;
 };
+export type NotificationKind =
+  | 'status_changed'
+  | 'message_added'
+  | 'deadline_extended'
+  | 'assessment_rescheduled'
+  | 'assessment_cancelled'
+  | 'assessment_reminder'
+  | 'requirement_reminder'
+  | 'ombudsman_answered';
+export type InboxEntry = {
+  id: string;
+  kind: NotificationKind;
+  /** An ombudsman message for `ombudsman_answered`, otherwise a request */
+  subjectId: string;
+  protocol: string;
+  status: RequestStatus | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export type InboxPage = {
+  items: InboxEntry[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  count: number;
+};
+export type LiveAuthentication = {
+  type: 'authenticate';
+  token: string;
+};
+export type LiveNotification = {
+  type: 'notification';
+  notification: InboxEntry;
+};
+export type LiveSignal = {
+  type: 'ready' | 'refetch' | 'heartbeat' | 'session_ended';
+};
+export type LiveProtocol = {
+  client: LiveAuthentication;
+  server: LiveNotification | LiveSignal;
+};
 export const {
   useListRequestsQuery,
   useCreateRequestMutation,
@@ -1423,4 +1523,9 @@ export const {
   useListOmbudsmanMessagesQuery,
   useCreateOmbudsmanMessageMutation,
   useGetOmbudsmanMessageQuery,
+  useListNotificationsQuery,
+  useCountUnreadNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkNotificationsReadThroughMutation,
+  useRequireLiveUpgradeQuery,
 } = injectedRtkApi;
