@@ -10,12 +10,17 @@ import { HelpLineButton } from '../HelpLineButton';
 import { Column } from '../layout';
 import { Notice } from '../Notice';
 
+/** The state that a mutation hook returns. */
+export interface MutationState {
+  isLoading: boolean;
+  error?: unknown;
+}
+
 interface SubmitButtonProps<Values extends FieldValues> extends Omit<
   ButtonProps,
   'isBusy' | 'style'
 > {
-  /** The state that the mutation hook returns. */
-  mutation: { isLoading: boolean; error?: unknown };
+  mutation: MutationState;
   /** Receives the server's field errors, by the API's field names. */
   form?: UseFormReturn<Values>;
 }

@@ -7,30 +7,22 @@ import { useAppForm } from '../../components/form/useAppForm';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RouteProps } from '../../navigation/types';
-import { useCreateSessionMutation } from '../../services/api/generated';
-import { getDeviceName } from '../../services/deviceName';
-import { startSession } from '../../services/session/lifecycle';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectSessionEndReason } from '../../store/sessionSlice';
 import { BiometricSignInButton } from '../session/BiometricSignInButton';
 import { CardPage } from './CardPage';
 import { IdentifierField } from './IdentifierField';
+import { useSignIn } from './useSignIn';
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const sessionEndReason = useAppSelector(selectSessionEndReason);
-  const [createSession, mutation] = useCreateSessionMutation();
+  const { signIn, mutation } = useSignIn();
   const form = useAppForm({ identifier: '', password: '' });
   const sessionEndMessage = sessionEndReason ? t(`access.signIn.${sessionEndReason}`) : undefined;
   useAnnouncement(sessionEndMessage);
 
-  const submitCredentials = form.handleSubmit(async ({ identifier, password }) => {
-    const { data: grant } = await createSession({
-      signInInput: { identifier: identifier.trim(), password, deviceName: getDeviceName() },
-    });
-    if (grant) await dispatch(startSession(grant));
-  });
+  const submitCredentials = form.handleSubmit(signIn);
 
   return (
     <CardPage title={t('access.signIn.title')} subtitle={t('access.signIn.subtitle')}>
@@ -39,7 +31,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
       <PasswordField
         form={form}
         name="password"
-        label={t('access.password')}
+        label={t('access.signIn.password')}
         onSubmitEditing={() => submitCredentials()}
       />
       <SubmitButton
@@ -50,6 +42,13 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
         onPress={submitCredentials}
       />
       <BiometricSignInButton />
+      <Button
+        variant="text"
+        label={t('access.signIn.forgotPassword')}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', { identifier: form.getValues('identifier') })
+        }
+      />
     </CardPage>
   );
 }
