@@ -22,6 +22,7 @@ from amparo.operators.dependencies import authenticate_operator
 from amparo.operators.operator_router import router as operators_operator_router
 from amparo.password_reset.router import router as password_reset_router
 from amparo.persons.operator_router import router as persons_operator_router
+from amparo.profile.operator_router import router as profile_operator_router
 from amparo.profile.router import router as profile_router
 from amparo.requests.operator_router import router as requests_operator_router
 from amparo.requests.router import router as requests_router
@@ -69,3 +70,4 @@ operator_router.include_router(statements_operator_router)
 operator_router.include_router(branches_operator_router)
 operator_router.include_router(appointments_operator_router)
 operator_router.include_router(ombudsman_operator_router)
+operator_router.include_router(profile_operator_router)

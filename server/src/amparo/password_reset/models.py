@@ -1,20 +1,5 @@
-from datetime import datetime
-from uuid import UUID
-
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
-
-from amparo.database import Base
+from amparo.mailed_codes import MailedCode
 
 
-class PasswordResetCode(Base):
-    """The last code sent to a user. A new one replaces it."""
-
+class PasswordResetCode(MailedCode):
     __tablename__ = "password_reset_codes"
-
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    code_hash: Mapped[str]
-    failure_count: Mapped[int]
-    expires_at: Mapped[datetime] = mapped_column(index=True)

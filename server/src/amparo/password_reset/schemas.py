@@ -1,20 +1,7 @@
-from typing import Annotated
-
-from pydantic import AfterValidator, StringConstraints
-from pydantic_core import PydanticCustomError
-
 from amparo.accounts.identifiers import AccountIdentifier
 from amparo.accounts.passwords import NewPassword
-from amparo.schemas import FieldErrorCode, RequestModel, remove_separators
-
-CODE_LENGTH = 6
-
-
-def parse_code(text: str) -> str:
-    digits = remove_separators(text)
-    if len(digits) != CODE_LENGTH or not digits.isdecimal():
-        raise PydanticCustomError(FieldErrorCode.INVALID.value, "Code must have 6 digits")
-    return digits
+from amparo.mailed_codes import TypedCode
+from amparo.schemas import RequestModel
 
 
 class PasswordResetInput(RequestModel):
@@ -23,5 +10,5 @@ class PasswordResetInput(RequestModel):
 
 class PasswordResetConfirmation(RequestModel):
     identifier: AccountIdentifier
-    code: Annotated[str, StringConstraints(max_length=40), AfterValidator(parse_code)]
+    code: TypedCode
     new_password: NewPassword
