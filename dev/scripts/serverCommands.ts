@@ -59,6 +59,8 @@ export function buildServerCommands(options: ServerOptions) {
         '--factory',
         '--log-level=warning',
         '--timeout-graceful-shutdown=2',
+        '--ws-max-size=4096',
+        '--ws-per-message-deflate=false',
         ...args,
       ),
     worker: () =>

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from amparo.database import Base, CreationTime, PrimaryKey
@@ -22,7 +22,10 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "person_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "person_id", "created_at", "id"),
+        Index("ix_notifications_unread", "person_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     person_id: Mapped[UUID] = mapped_column(ForeignKey("insured_persons.id"))

@@ -1,11 +1,32 @@
-"""Tells a person that something changed."""
+"""Tells a person that something changed: in the inbox, on their sockets and, if due, by e-mail."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from amparo.clock import get_current_time
+from amparo.jobs.service import enqueue_job
 from amparo.notifications.models import Notification, NotificationKind
-from amparo.requests.models import EventAuthor, RequestEvent, RequestStatus, ServiceRequest
+from amparo.notifications.publication import publish_on_commit
+from amparo.requests.models import (
+    ContactPreference,
+    EventAuthor,
+    RequestEvent,
+    RequestStatus,
+    ServiceRequest,
+)
+
+ALWAYS_MAILED_STATUSES = {
+    RequestStatus.PENDING_REQUIREMENT,
+    RequestStatus.APPROVED,
+    RequestStatus.DENIED,
+}
+
+
+def is_always_mailed(kind: NotificationKind, status: RequestStatus | None) -> bool:
+    if kind is NotificationKind.STATUS_CHANGED:
+        return status in ALWAYS_MAILED_STATUSES
+    return kind not in (NotificationKind.MESSAGE_ADDED, NotificationKind.DEADLINE_EXTENDED)
 
 
 async def notify_person(
@@ -16,12 +37,23 @@ async def notify_person(
     subject_id: UUID,
     protocol: str,
     status: RequestStatus | None = None,
+    prefers_mail: bool = False,
 ) -> None:
-    session.add(
-        Notification(
-            person_id=person_id, kind=kind, subject_id=subject_id, protocol=protocol, status=status
-        )
+    """Record a notification. It runs no query: its rows are written by the next flush."""
+    notification = Notification(
+        id=uuid4(),
+        person_id=person_id,
+        kind=kind,
+        subject_id=subject_id,
+        protocol=protocol,
+        status=status,
+        created_at=get_current_time(),
+        read_at=None,
     )
+    session.add(notification)
+    publish_on_commit(session, notification)
+    if prefers_mail or is_always_mailed(kind, status):
+        enqueue_job(session, "send_notification_mail", notification_id=str(notification.id))
 
 
 async def notify_request_event(
@@ -36,4 +68,5 @@ async def notify_request_event(
         subject_id=request.id,
         protocol=request.protocol,
         status=event.status,
+        prefers_mail=request.contact_preference == ContactPreference.EMAIL,
     )

@@ -72,6 +72,7 @@ class ServiceRequest(Base):
     appealed_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("service_requests.id"))
     contact_preference: Mapped[ContactPreference] = mapped_column(default=ContactPreference.APP)
     requirement_due_date: Mapped[date | None]  # Set while the status is pending_requirement.
+    reminded_due_date: Mapped[date | None]  # The deadline that the last reminder was about.
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
 
