@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.appointments.service import release_future_booking
+from amparo.profile.bank_accounts import apply_bank_account_change
 from amparo.requests.models import EventAuthor, EventKind, ServiceRequest
 from amparo.requests.operator_schemas import DeadlineExtension, StatusMove
 from amparo.requests.transitions import add_request_event, lock_request, move_request
@@ -26,6 +27,7 @@ async def apply_operator_move(session: AsyncSession, *, request_id: UUID, move: 
     )
     # No operator's move leads to assessment_scheduled, so none leaves a booking in force.
     await release_future_booking(session, request=request, message=move.message)
+    await apply_bank_account_change(session, request=request)
 
 
 async def add_operator_message(session: AsyncSession, *, request_id: UUID, message: str) -> None:
