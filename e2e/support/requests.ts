@@ -9,6 +9,8 @@ export interface RequestOptions {
   answers: Record<string, string>;
   /** The photo fields to fill, with one photo each. */
   photoFields: string[];
+  /** For a service that requires it. */
+  password?: string;
 }
 
 /** "Auxílio por incapacidade temporária", which requires an assessment. */
@@ -31,7 +33,7 @@ export async function uploadPhoto(userApi: ApiClient): Promise<string> {
 /** Submits a request as the user of `userApi`. */
 export async function createRequest(
   userApi: ApiClient,
-  { serviceCode, answers, photoFields } = DEFAULT_REQUEST,
+  { serviceCode, answers, photoFields, password } = DEFAULT_REQUEST,
 ): Promise<RequestDetail> {
   const services = await userApi.get<{ id: string; code: string }[]>('/service-types');
   const service = services.find(({ code }) => code === serviceCode);
@@ -42,7 +44,7 @@ export async function createRequest(
   for (const field of photoFields) {
     photos[field] = [await uploadPhoto(userApi)];
   }
-  return userApi.post('/requests', { serviceTypeId: service.id, answers, photos });
+  return userApi.post('/requests', { serviceTypeId: service.id, answers, photos, password });
 }
 
 export async function moveRequest(

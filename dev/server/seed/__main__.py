@@ -8,7 +8,9 @@ from amparo.jobs.models import Job
 from amparo.metadata import load_metadata
 from amparo.persons.models import InsuredPerson
 from seed.contributions import seed_contributions
+from seed.ombudsman import seed_ombudsman
 from seed.people import WORKER_ID, seed_people
+from seed.profile import seed_profiles
 from seed.requests import seed_requests
 
 # In order: a step may use the rows of the steps before it.
@@ -16,6 +18,8 @@ SEED_STEPS = [
     seed_people,
     seed_contributions,
     seed_requests,
+    seed_profiles,
+    seed_ombudsman,
 ]
 
 
