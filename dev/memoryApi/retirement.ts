@@ -54,6 +54,14 @@ function buildPeriods(): ContributionPeriodView[] {
   return [firstJob, secondJob, currentJob];
 }
 
+/** A man who meets the age transition rule, but not the general one. */
+export function makeEligibleMan(state: MemoryState): void {
+  Object.assign(state.profile, { sex: 'male', birthDate: '1961-06-01' });
+  state.contributionPeriods = [
+    buildContributionPeriod({ startDate: '2000-01-01', endDate: '2016-12-31' }),
+  ];
+}
+
 export function createRetirementState() {
   const retirementRules: RetirementRuleView[] = defaultRules.map((rule) => ({
     ...rule,

@@ -1,5 +1,5 @@
 import type { Period } from './contributionTime';
-import { estimateEarliestDate, type RetirementInput } from './estimateRetirement';
+import { estimateEarliestRule, type RetirementInput } from './estimateRetirement';
 import { isPendingIndicator } from './indicators';
 
 export interface RecordedPeriod extends Period {
@@ -38,5 +38,5 @@ export function findRecordIssues<Item extends RecordedPeriod>(
 
 export function estimateDateWithout(period: Period, input: RetirementInput): string | undefined {
   const periods = input.periods.filter((other) => other !== period);
-  return estimateEarliestDate({ ...input, periods });
+  return estimateEarliestRule({ ...input, periods })?.eligibleDate;
 }

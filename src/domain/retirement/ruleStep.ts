@@ -26,6 +26,8 @@ export interface Contributor {
   birthDay: number;
   /** The days that count for the step. */
   history: ContributionHistory;
+  /** The days that the step leaves out of `history`. */
+  omittedDayCount: number;
 }
 
 export type Exclusion = 'no_period_by_cutoff' | 'too_little_time_at_cutoff';

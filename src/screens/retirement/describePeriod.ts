@@ -18,15 +18,19 @@ const INDICATOR_MEANINGS = new Map<string, keyof typeof messages.indicators>([
   ['AEXT-VT', 'lateReportConfirmed'],
 ]);
 
+/** "a", "a e b" or "a, b e c". */
+export function joinPhrases(phrases: string[]): string {
+  return phrases.length < 2
+    ? phrases.join('')
+    : t('retirement.pair', { first: phrases.slice(0, -1).join(', '), second: phrases.at(-1) });
+}
+
 /** "13 anos", "1 ano e 2 dias" or "7 anos, 1 mês e 29 dias". */
 export function describeDuration(duration: Duration): string {
   const parts = DURATION_UNITS.filter((unit) => duration[unit] > 0).map((unit) =>
     t(`retirement.duration.${unit}`, { count: duration[unit] }),
   );
-  const lastPart = parts.pop() ?? t('retirement.duration.days', { count: 0 });
-  return parts.length === 0
-    ? lastPart
-    : t('retirement.duration.pair', { first: parts.join(', '), second: lastPart });
+  return parts.length > 0 ? joinPhrases(parts) : t('retirement.duration.days', { count: 0 });
 }
 
 /** "falta 1 mês" or "faltam 2 anos". */

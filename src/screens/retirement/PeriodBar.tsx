@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Caption } from '../../components/AppText';
+import { Column, Row } from '../../components/layout';
+import { formatDate } from '../../domain/dates';
+import type { Period } from '../../domain/retirement/contributionTime';
+import { splitTimeAxis, type TimeAxis } from '../../domain/retirement/timeAxis';
+import { createStyles, radius, type Tone, useTheme } from '../../theme';
+import { describePeriodDates } from './describePeriod';
+import { BAR_HEIGHT } from './RuleConditions';
+
+const MONTH_PATTERN = 'MM/yyyy';
+
+interface PeriodBarProps extends PropsWithChildren {
+  period: Period & { employerName: string };
+  axis: TimeAxis;
+  tone?: Tone;
+}
+
+/** A period at its position on `axis`. Children go under the bar. */
+export function PeriodBar({ period, axis, tone, children }: PeriodBarProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { before, inside, after } = splitTimeAxis(axis, period);
+  const start = formatDate(period.startDate, MONTH_PATTERN);
+  const backgroundColor = tone ? tones[tone].border : colors.primary;
+
+  return (
+    <Column gap="sm">
+      <Column
+        gap="xs"
+        accessible
+        role="group"
+        aria-label={`${period.employerName}: ${describePeriodDates(period)}`}
+      >
+        <Row spreads gap="sm">
+          <AppText style={styles.name}>{period.employerName}</AppText>
+          <Caption>
+            {period.endDate === null
+              ? t('retirement.periods.openMonths', { start })
+              : t('retirement.periods.months', {
+                  start,
+                  end: formatDate(period.endDate, MONTH_PATTERN),
+                })}
+          </Caption>
+        </Row>
+        <View style={styles.track}>
+          <View style={{ flexGrow: before }} />
+          <View style={[styles.bar, { flexGrow: inside, backgroundColor }]} />
+          <View style={{ flexGrow: after }} />
+        </View>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  name: { flexShrink: 1 },
+  track: {
+    flexDirection: 'row',
+    height: BAR_HEIGHT,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+  // The minimum width keeps a period of a few days visible.
+  bar: { minWidth: BAR_HEIGHT / 2, borderRadius: radius.pill },
+}));

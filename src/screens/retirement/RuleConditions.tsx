@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+
+import { AppText, Caption } from '../../components/AppText';
+import { Column, Row } from '../../components/layout';
+import { type Duration, isZeroDuration } from '../../domain/retirement/calendar';
+import type { RuleEstimate } from '../../domain/retirement/estimateRetirement';
+import { createStyles, radius, useTheme } from '../../theme';
+import { describeMinimumAge } from './describeEstimate';
+import { describeDuration, describeMissingTime } from './describePeriod';
+
+export const BAR_HEIGHT = 10;
+
+/** What the person holds and still lacks for each condition of a rule. */
+export function RuleConditions({ estimate }: { estimate: RuleEstimate }) {
+  const { t } = useTranslation();
+  const { step, progress, points } = estimate;
+  const minimumAge = describeMinimumAge(step);
+  const describeStatus = (missingTime: Duration) =>
+    isZeroDuration(missingTime) ? t('retirement.conditions.met') : describeMissingTime(missingTime);
+
+  return (
+    <Column gap="lg">
+      <Condition
+        label={t('retirement.conditions.age')}
+        status={
+          minimumAge === null
+            ? t('retirement.conditions.noMinimumAge')
+            : describeStatus(estimate.missingAge)
+        }
+        held={describeDuration(estimate.age)}
+        required={minimumAge}
+        share={progress.age}
+      />
+      <Condition
+        label={t('retirement.conditions.contribution')}
+        status={describeStatus(estimate.missingContribution)}
+        held={describeDuration(estimate.countedTime)}
+        required={describeDuration(estimate.requiredTime)}
+        share={progress.contribution}
+      />
+      {step.minPoints !== null && (
+        <Condition
+          label={t('retirement.conditions.points')}
+          status={
+            points >= step.minPoints
+              ? t('retirement.conditions.met')
+              : t('retirement.conditions.missingPoints', { count: step.minPoints - points })
+          }
+          held={t('retirement.conditions.pointCount', { points })}
+          required={t('retirement.conditions.pointCount', { points: step.minPoints })}
+          share={progress.points}
+        />
+      )}
+      {estimate.omitsReducedRateTime && (
+        <Caption>{t('retirement.conditions.reducedRateExcluded')}</Caption>
+      )}
+    </Column>
+  );
+}
+
+interface ConditionProps {
+  label: string;
+  status: string;
+  held: string;
+  /** Null when the rule sets no minimum. */
+  required: string | null;
+  share: number;
+}
+
+function Condition({ label, status, held, required, share }: ConditionProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const isMet = share === 1;
+  const heldText = t('retirement.conditions.held', { amount: held });
+  const requiredText = required && t('retirement.conditions.required', { amount: required });
+  const spokenText = [`${label}: ${status}`, heldText, requiredText].filter(Boolean).join('. ');
+
+  return (
+    <Column gap="xs" accessible role="group" aria-label={spokenText}>
+      <Row spreads>
+        <AppText>{label}</AppText>
+        <AppText variant="bodyBold" tone={isMet ? 'success' : undefined} style={styles.text}>
+          {status}
+        </AppText>
+      </Row>
+      {required !== null && (
+        <View aria-hidden>
+          <Bar
+            animated={false}
+            progress={share}
+            width={null}
+            height={BAR_HEIGHT}
+            borderWidth={0}
+            borderRadius={radius.pill}
+            color={isMet ? tones.success.border : colors.primary}
+            unfilledColor={colors.tint}
+          />
+        </View>
+      )}
+      <Row spreads>
+        <Caption style={styles.text}>{heldText}</Caption>
+        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(() => ({ text: { flexShrink: 1 } }));
