@@ -114,7 +114,7 @@ test('acceptance check 3: three failed attempts lock registration for 24 hours',
   await answerQuestions(page, database, { person, correctCount: 2 });
 
   await expect(page.getByText('Cadastro bloqueado por 24 horas')).toBeVisible();
-  await expect(page.getByText(/^Tente de novo em \d+ de .+, às \d+h\d\d$/)).toBeVisible();
+  await expect(page.getByText(/^Depois das \d+h\d\d, horário de Brasília$/)).toBeVisible();
 });
 
 test('a second registration of one CPF leads to Sign in', async ({ page, createAccount }) => {

@@ -96,7 +96,7 @@ const registerEntries: Omit<GalleryEntry, 'path'>[] = [
       problem: { code: 'questions_expired' },
     }),
     act: (page) => submitIdentityAndAnswers(page, 0),
-    expectedText: 'O tempo acabou',
+    expectedText: 'As perguntas venceram',
   },
   {
     name: 'register-locked',

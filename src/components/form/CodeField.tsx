@@ -41,6 +41,7 @@ export function CodeField<Values extends FieldValues>({
         ref={inputRef}
         numberOfDigits={CODE_LENGTH}
         autoFocus={false}
+        hideStick
         focusColor={colors.primary}
         textProps={{ maxFontSizeMultiplier: 1.4, testID: 'capped-text' }}
         // The library's own length limit and filter would refuse a pasted "012 345".

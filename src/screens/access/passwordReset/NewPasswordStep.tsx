@@ -8,6 +8,7 @@ import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { NewPasswordField } from '../../../components/form/PasswordField';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useAppForm } from '../../../components/form/useAppForm';
+import { Column, Divider } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/ToastHost';
@@ -70,8 +71,11 @@ export function NewPasswordStep({ codeRequest, children }: NewPasswordStepProps)
         />
         <NewPasswordField form={form} name="newPassword" label={t('access.reset.newPassword')} />
       </Card>
-      <Card title={t('access.reset.missingCode')}>{children}</Card>
-      <AgencyCodeOffer title={t('access.reset.lostEmail')} />
+      <Card title={t('access.reset.missingCode')}>
+        <Column gap="none">{children}</Column>
+        <Divider />
+        <AgencyCodeOffer title={t('access.reset.lostEmail')} />
+      </Card>
       <LeaveGuard form={form} />
     </Screen>
   );

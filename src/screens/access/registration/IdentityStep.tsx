@@ -70,7 +70,9 @@ export function IdentityStep({ form, mutation, onSubmit }: IdentityStepProps) {
           options={STATE_OPTIONS}
         />
       </Card>
-      <AgencyCodeOffer title={t('access.identity.alternative')} />
+      <Card>
+        <AgencyCodeOffer title={t('access.identity.alternative')} />
+      </Card>
     </StepScreen>
   );
 }

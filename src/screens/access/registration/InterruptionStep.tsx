@@ -43,8 +43,8 @@ export function InterruptionStep({ interruption, children }: InterruptionStepPro
           <Notice
             tone="warning"
             icon="schedule"
-            title={t('access.interruption.unlockTime', formatUnlockTime(unlockAt))}
-            message={t('access.interruption.timeZone')}
+            title={t('access.interruption.unlockDate', formatUnlockTime(unlockAt))}
+            message={t('access.interruption.unlockTime', formatUnlockTime(unlockAt))}
           />
         )}
         {code === 'account_exists' && (

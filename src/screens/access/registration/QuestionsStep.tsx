@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Caption, Heading } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -14,6 +15,8 @@ import {
   type RegistrationGrant,
   useSubmitIdentityAnswersMutation,
 } from '../../../services/api/generated';
+import { useIsOnline } from '../../../store/hooks';
+import { createStyles } from '../../../theme';
 import { useSecondsUntil } from '../useSecondsUntil';
 import { getInterruption, type Interruption } from './interruption';
 import { StepScreen } from './StepScreen';
@@ -27,13 +30,16 @@ interface QuestionsStepProps {
 }
 
 export function QuestionsStep({ questionSet, onPass, onInterrupt }: QuestionsStepProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [submitAnswers, mutation] = useSubmitIdentityAnswersMutation();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [optionIndexes, setOptionIndexes] = useState<number[]>([]);
   const minutesLeft = Math.ceil(useSecondsUntil(Date.parse(questionSet.expiresAt)) / 60);
   const { questions, attemptsLeft } = questionSet;
   const question = questions[questionIndex];
+  const isLastQuestion = questionIndex === questions.length - 1;
   const selectedIndex = optionIndexes[questionIndex];
   useAnnouncement(question?.text);
 
@@ -68,27 +74,31 @@ export function QuestionsStep({ questionSet, onPass, onInterrupt }: QuestionsSte
       onPress={() => setQuestionIndex(questionIndex - 1)}
     />
   );
+  const forwardButton = isLastQuestion ? (
+    <SubmitButton
+      label={t('access.questions.submit')}
+      mutation={mutation}
+      isDisabled={selectedIndex === undefined}
+      onPress={sendAnswers}
+    />
+  ) : (
+    <Button
+      label={t('access.questions.next')}
+      isDisabled={selectedIndex === undefined}
+      onPress={() => setQuestionIndex(questionIndex + 1)}
+    />
+  );
+  // SubmitButton's failure and offline messages need the whole width.
   const footer =
-    questionIndex === questions.length - 1 ? (
+    isLastQuestion && (mutation.isError || !isOnline) ? (
       <>
-        <SubmitButton
-          label={t('access.questions.submit')}
-          mutation={mutation}
-          isDisabled={selectedIndex === undefined}
-          onPress={sendAnswers}
-        />
+        {forwardButton}
         {backButton}
       </>
     ) : (
-      <Row>
-        {backButton && <Column fills>{backButton}</Column>}
-        <Column fills>
-          <Button
-            label={t('access.questions.next')}
-            isDisabled={selectedIndex === undefined}
-            onPress={() => setQuestionIndex(questionIndex + 1)}
-          />
-        </Column>
+      <Row wraps>
+        {backButton && <View style={styles.button}>{backButton}</View>}
+        <View style={styles.button}>{forwardButton}</View>
       </Row>
     );
 
@@ -124,3 +134,5 @@ export function QuestionsStep({ questionSet, onPass, onInterrupt }: QuestionsSte
     </StepScreen>
   );
 }
+
+const useStyles = createStyles(() => ({ button: { flexGrow: 1, minWidth: '45%' } }));
