@@ -1,5 +1,11 @@
-import type { CrashReporter } from '../../src/platform/crashReporter';
+import type { CrashReporter, CrashSource } from '../../src/platform/crashReporter';
 
-export function createCrashReporter(): CrashReporter {
-  return {};
+export function createCrashReporter() {
+  const reports: { source: CrashSource; message: string; stack: string | undefined }[] = [];
+  const reporter: CrashReporter = {
+    recordError({ message, stack }, source) {
+      reports.push({ source, message, stack });
+    },
+  };
+  return { ...reporter, reports };
 }

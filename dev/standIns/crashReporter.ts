@@ -1,5 +1,7 @@
 import type { CrashReporter } from '../../src/platform/crashReporter';
 
 export function createCrashReporter(): CrashReporter {
-  return {};
+  return {
+    recordError: (error, source) => console.info(`Crash report (${source}): ${error.stack}`),
+  };
 }

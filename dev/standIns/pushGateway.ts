@@ -1,6 +1,2 @@
-import type { Config } from '../../src/config';
-import type { PushGateway } from '../../src/platform/pushGateway';
-
-export function createPushGateway(_: Config): PushGateway {
-  return {};
-}
+/** A browser has the same WebSocket API as a phone. */
+export { createPushGateway } from '../../src/platform/native/pushGateway';

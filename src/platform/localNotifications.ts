@@ -9,7 +9,7 @@ export interface LocalNotification {
 }
 
 export interface LocalNotifications {
-  /** Prompts only a user who has never answered. Resolves to whether notifications may appear. */
+  /** Prompts if the system still allows it. Resolves to whether notifications may appear. */
   requestPermission(): Promise<boolean>;
   listScheduledIds(): Promise<string[]>;
   schedule(notification: LocalNotification): Promise<void>;
