@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -25,10 +24,6 @@ import { PeriodVerdictCard } from './PeriodVerdictCard';
 
 export function RetirementPeriodReviewScreen({ route }: RouteProps<'RetirementPeriodReview'>) {
   const query = useListContributionPeriodsQuery();
-  const { refetch } = query;
-  // The server refuses a review of outdated periods, and the user then comes back here.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
-
   return query.currentData ? (
     <PeriodReviewForm
       serviceCode={route.params.serviceCode}
