@@ -1,5 +1,21 @@
-import type { Biometrics } from '../../src/platform/biometrics';
+import type {
+  BiometricAvailability,
+  BiometricResult,
+  Biometrics,
+} from '../../src/platform/biometrics';
 
-export function createBiometrics(): Biometrics {
-  return {};
+export function createBiometrics() {
+  const sensor = {
+    availability: 'available' as BiometricAvailability,
+    result: 'verified' as BiometricResult,
+    promptCount: 0,
+  };
+  const biometrics: Biometrics = {
+    getAvailability: async () => sensor.availability,
+    authenticate: async () => {
+      sensor.promptCount += 1;
+      return sensor.result;
+    },
+  };
+  return { ...biometrics, sensor };
 }

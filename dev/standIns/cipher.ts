@@ -1,5 +1,2 @@
-import type { Cipher } from '../../src/platform/cipher';
-
-export function createCipher(): Cipher {
-  return {};
-}
+// expo-crypto runs on Web Crypto in the preview.
+export { createCipher } from '../../src/platform/native/cipher';

@@ -1,5 +1,6 @@
 import type { ScreenPrivacy } from '../../src/platform/screenPrivacy';
 
+/** A browser has no app switcher. */
 export function createScreenPrivacy(): ScreenPrivacy {
-  return {};
+  return { hideFromAppSwitcher: async () => {} };
 }

@@ -1,1 +1,7 @@
-export type Cipher = object;
+/** AES-256-GCM. Keys and ciphertexts are ASCII strings. */
+export interface Cipher {
+  generateKey(): Promise<string>;
+  encrypt(plaintext: string, key: string): Promise<string>;
+  /** Rejects when `ciphertext` is damaged or was made with another key. */
+  decrypt(ciphertext: string, key: string): Promise<string>;
+}

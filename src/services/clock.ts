@@ -10,6 +10,15 @@ export function synchronizeClock(serverTime: number): void {
   clockOffsetMs = Math.abs(differenceMs) > TOLERANCE_MS ? differenceMs : 0;
 }
 
+export function getClockOffset(): number {
+  return clockOffsetMs;
+}
+
+/** Carries the correction over a cold start without a connection. */
+export function restoreClockOffset(offsetMs: number): void {
+  clockOffsetMs = offsetMs;
+}
+
 /** The phone's clock, corrected by the last server response. */
 export function getCurrentTime(): number {
   return Date.now() + clockOffsetMs;

@@ -6,9 +6,11 @@ export interface Draft {
   savedAt: number;
 }
 
+export type Drafts = Record<string, Draft>;
+
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {} as Record<string, Draft>,
+  initialState: {} as Drafts,
   reducers: {
     draftSaved: (drafts, { payload }: PayloadAction<{ key: string; draft: Draft }>) => {
       drafts[payload.key] = payload.draft;
@@ -16,7 +18,10 @@ export const draftsSlice = createSlice({
     draftDeleted: (drafts, { payload: key }: PayloadAction<string>) => {
       delete drafts[key];
     },
+    draftsRestored: (_, { payload }: PayloadAction<Drafts>) => payload,
   },
+  selectors: { selectHasDrafts: (drafts) => Object.keys(drafts).length > 0 },
 });
 
-export const { draftSaved, draftDeleted } = draftsSlice.actions;
+export const { draftSaved, draftDeleted, draftsRestored } = draftsSlice.actions;
+export const { selectHasDrafts } = draftsSlice.selectors;

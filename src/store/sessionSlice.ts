@@ -6,7 +6,8 @@ export type SessionEndReason = 'expired' | 'idle' | null;
 export type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; reason: SessionEndReason }
-  | { status: 'signedIn'; token: string; userId: string };
+  /** `token` is undefined after an offline biometric unlock, until the server is reached. */
+  | { status: 'signedIn'; token: string | undefined; userId: string };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -14,7 +15,7 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionStarted: (
       _,
-      { payload }: PayloadAction<{ token: string; userId: string }>,
+      { payload }: PayloadAction<{ token: string | undefined; userId: string }>,
     ): SessionState => ({
       status: 'signedIn',
       ...payload,
@@ -27,9 +28,11 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: (session) => session.status,
     selectToken: (session) => (session.status === 'signedIn' ? session.token : undefined),
+    selectUserId: (session) => (session.status === 'signedIn' ? session.userId : undefined),
     selectSessionEndReason: (session) => (session.status === 'signedOut' ? session.reason : null),
   },
 });
 
 export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectSessionStatus, selectToken, selectSessionEndReason } = sessionSlice.selectors;
+export const { selectSessionStatus, selectToken, selectUserId, selectSessionEndReason } =
+  sessionSlice.selectors;

@@ -11,7 +11,9 @@ import { MEMORY_API_URL } from '../../dev/memoryApi/support';
 import { App } from '../App';
 import { signedOutRoutes } from '../navigation/routes';
 import type { RootParams, TabParams } from '../navigation/types';
+import type { Environment } from '../platform/environment';
 import { startSession } from '../services/session/lifecycle';
+import { writeOwner } from '../services/storage/owner';
 import { createStore } from '../store/createStore';
 import { selectSessionStatus } from '../store/sessionSlice';
 
@@ -53,6 +55,17 @@ function buildNavigationState(name: string, params: object | undefined, isSigned
   return { routes: name === firstName ? [{ name }] : [{ name: firstName }, { name, params }] };
 }
 
+async function startApp(
+  environment: Environment,
+  navigationState?: ReturnType<typeof buildNavigationState>,
+) {
+  const store = createStore(environment);
+  render(<App environment={environment} store={store} initialNavigationState={navigationState} />);
+  await waitFor(() => expect(selectSessionStatus(store.getState())).not.toBe('restoring'));
+  await screen.findAllByRole('button');
+  return store;
+}
+
 export async function renderScreen<Name extends keyof Params>(
   name: Name,
   options: RenderOptions<Name> = {},
@@ -66,22 +79,24 @@ export async function renderScreen<Name extends keyof Params>(
     await createStore(environment).dispatch(startSession(SEEDED_SESSION));
   }
   arrange?.({ api, adapters });
+  if (isSignedIn) {
+    // `arrange` may have set the clock, which would otherwise count as idle time.
+    await writeOwner({ userId: SEEDED_SESSION.userId, lastActiveAt: Date.now(), clockOffsetMs: 0 });
+  }
 
-  const store = createStore(environment);
-  render(
-    <App
-      environment={environment}
-      store={store}
-      initialNavigationState={buildNavigationState(name, params, isSignedIn)}
-    />,
-  );
-  await waitFor(() => expect(selectSessionStatus(store.getState())).not.toBe('restoring'));
-  await screen.findAllByRole('button');
+  const store = await startApp(environment, buildNavigationState(name, params, isSignedIn));
   return {
     api,
     adapters,
     store,
     user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
+    /** Kills the app, runs `whileClosed`, and starts it on the same storage. Returns the new store. */
+    restartApp: async (whileClosed?: () => unknown) => {
+      await store.dispatch((_dispatch, _getState, { storage }) => storage.waitForWrites());
+      screen.unmount();
+      await whileClosed?.();
+      return startApp(environment);
+    },
   };
 }
 

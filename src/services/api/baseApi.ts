@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
+import { buildRehydrationState, cacheRestored } from '../storage/cacheEntries';
 import { baseQuery } from './baseQuery';
 
 const STALE_AFTER_SECONDS = 30;
@@ -12,4 +13,8 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // By default, one slow download would hold back the refresh that follows a save.
+  invalidationBehavior: 'immediately',
+  extractRehydrationInfo: (action) =>
+    cacheRestored.match(action) ? buildRehydrationState(action.payload) : undefined,
 });
