@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { useTheme } from '../theme';
+import { useRecordActivity } from './ActivityContext';
 import { IconButton } from './Button';
 import { InputFrame, useInputStyle } from './form/InputFrame';
 
@@ -15,6 +16,7 @@ interface SearchBoxProps {
 export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const recordActivity = useRecordActivity();
   return (
     <InputFrame
       icon="search"
@@ -30,7 +32,10 @@ export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProp
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          recordActivity();
+          onChange(text);
+        }}
         autoCorrect={false}
         returnKeyType="search"
         style={useInputStyle()}

@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   type NavigationState,
   type PartialState,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,13 +13,13 @@ import { useTranslation } from 'react-i18next';
 
 import { LiveUpdates } from '../screens/inbox/LiveUpdates';
 import { useAppSelector } from '../store/hooks';
-import { selectSessionStatus } from '../store/sessionSlice';
+import { selectSessionStatus, selectUserId } from '../store/sessionSlice';
 import { useTheme } from '../theme';
-import { createLinking } from './linking';
 import { MainDrawer } from './MainDrawer';
 import { publicRoutes, signedInRoutes, signedOutRoutes } from './routes';
 import type { RouteEntry } from './routeTable';
 import type { RootParams } from './types';
+import { useSessionLinking } from './useSessionLinking';
 
 const Stack = createStackNavigator<RootParams>();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -40,7 +41,8 @@ export function RootNavigator({ initialState }: { initialState?: PartialState<Na
   const { isDark, colors } = useTheme();
   const status = useAppSelector(selectSessionStatus);
   const isSignedIn = status === 'signedIn';
-  const linking = useMemo(() => createLinking(isSignedIn ? 'Main' : 'Welcome'), [isSignedIn]);
+  const navigationRef = useNavigationContainerRef<RootParams>();
+  const linking = useSessionLinking(useAppSelector(selectUserId), navigationRef);
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return {
@@ -55,6 +57,7 @@ export function RootNavigator({ initialState }: { initialState?: PartialState<Na
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       initialState={initialState}

@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { countCharacters } from '../../domain/text';
 import { useTheme } from '../../theme';
+import { useRecordActivity } from '../ActivityContext';
 import { Caption } from '../AppText';
 import type { IconName } from '../Icon';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -55,6 +56,7 @@ export function TextField<Values extends FieldValues>({
 }: TextFieldProps<Values>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const recordActivity = useRecordActivity();
   const inputStyle = useInputStyle();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -87,7 +89,10 @@ export function TextField<Values extends FieldValues>({
           aria-label={label}
           accessibilityHint={error?.message ?? hint}
           value={value}
-          onChangeText={(text) => onChange(mask ? mask(text) : text)}
+          onChangeText={(text) => {
+            recordActivity();
+            onChange(mask ? mask(text) : text);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -1,5 +1,70 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function SecurityScreen() {
-  return <Screen title="Security" />;
+import { Card } from '../../components/Card';
+import { DividedList, ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { QueryStateView } from '../../components/QueryStateView';
+import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
+import type { RouteProps } from '../../navigation/types';
+import { useListDevicesQuery } from '../../services/api/generated';
+import { useIsOnline } from '../../store/hooks';
+import { BiometricsRow } from './BiometricsRow';
+import { DevicesCard } from './DevicesCard';
+
+export function SecurityScreen({ navigation }: RouteProps<'Security'>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const devices = useListDevicesQuery(undefined, { refetchOnMountOrArgChange: true });
+
+  return (
+    <Screen
+      title={t('security.title')}
+      subtitle={t('security.subtitle')}
+      onRefresh={devices.refetch}
+    >
+      <Card title={t('security.accessTitle')}>
+        <DividedList>
+          <ListRow
+            icon="password"
+            title={t('security.changePassword.title')}
+            description={t('security.changePassword.summary')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <BiometricsRow />
+        </DividedList>
+      </Card>
+      {isOnline || devices.currentData ? (
+        <QueryStateView query={devices} skeleton={<SkeletonCards cardCount={1} />}>
+          {(deviceList) => <DevicesCard devices={deviceList} />}
+        </QueryStateView>
+      ) : (
+        <Card title={t('security.devices.title')}>
+          <Notice tone="neutral" icon="wifi-off" message={t('security.devices.offline')} />
+        </Card>
+      )}
+      <Card title={t('security.dataTitle')}>
+        <DividedList>
+          <ListRow
+            icon="download"
+            title={t('security.export.title')}
+            description={t('security.export.summary')}
+            onPress={() => navigation.navigate('ExportData')}
+          />
+          <ListRow
+            icon="no-accounts"
+            title={t('security.closure.title')}
+            description={t('security.closure.summary')}
+            onPress={() => navigation.navigate('CloseAccount')}
+          />
+        </DividedList>
+      </Card>
+      <Notice
+        tone="info"
+        icon="shield"
+        title={t('security.scam.title')}
+        message={t('security.scam.message')}
+      />
+    </Screen>
+  );
 }

@@ -26,6 +26,7 @@ export function startIdleMonitor(handlers: IdleHandlers): IdleMonitor {
   let lastActiveAt = Date.now();
   let savedActiveAt = lastActiveAt;
   let reportedAt = lastActiveAt;
+  let isWarning = false;
 
   const reportNewActivity = () => {
     if (lastActiveAt <= reportedAt) return;
@@ -40,7 +41,11 @@ export function startIdleMonitor(handlers: IdleHandlers): IdleMonitor {
       handlers.endSession();
       return;
     }
-    handlers.setWarning(remainingMs <= IDLE_WARNING_MS ? Math.ceil(remainingMs / 1000) : undefined);
+    const wasWarning = isWarning;
+    isWarning = remainingMs <= IDLE_WARNING_MS;
+    if (isWarning || wasWarning) {
+      handlers.setWarning(isWarning ? Math.ceil(remainingMs / 1000) : undefined);
+    }
     if (savedActiveAt !== lastActiveAt) {
       savedActiveAt = lastActiveAt;
       handlers.saveActivity(lastActiveAt);
