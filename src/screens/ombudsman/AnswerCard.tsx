@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HelpLineButton } from '../../components/HelpLineButton';
+import { Divider } from '../../components/layout';
 import { DividedList, ValueRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { DATE_PATTERNS, formatDate, formatInstant } from '../../domain/dates';
@@ -14,16 +15,20 @@ export function AnswerCard({ message }: { message: OmbudsmanDetail }) {
   const { t } = useTranslation();
   const { status, answer, dueDate, answeredAt, closedAt } = message;
   return (
-    <Card title={t('ombudsman.detail.answer')} aside={<MessageStatusBadge status={status} />}>
+    <Card
+      title={t(answer === null ? 'ombudsman.detail.status' : 'ombudsman.detail.answer')}
+      aside={<MessageStatusBadge status={status} />}
+    >
       {answer === null ? (
         <NoAnswerNotice message={message} />
       ) : (
         <AppText selectable>{answer}</AppText>
       )}
-      {answeredAt && (
-        <Caption>{t('ombudsman.detail.answeredOn', { date: formatInstant(answeredAt) })}</Caption>
-      )}
+      {answer !== null && <Divider />}
       <DividedList>
+        {answeredAt && (
+          <ValueRow label={t('ombudsman.detail.answeredOn')} value={formatInstant(answeredAt)} />
+        )}
         <ValueRow label={t('ombudsman.detail.dueDate')} value={formatDate(dueDate)} />
         {closedAt && (
           <ValueRow label={t('ombudsman.detail.closedOn')} value={formatInstant(closedAt)} />

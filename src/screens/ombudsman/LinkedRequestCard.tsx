@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import type { FieldProps } from '../../components/form/FieldFrame';
 import { SelectField } from '../../components/form/Select';
 import { formatProtocol } from '../../domain/text';
-import { useListRequestsQuery } from '../../services/api/generated';
+import { useListRequestPagesInfiniteQuery } from '../../services/api/requests';
 
 /** Offers the user's requests. It shows nothing to a user who has none. */
 export function LinkedRequestCard<Values extends FieldValues>({
@@ -15,8 +15,8 @@ export function LinkedRequestCard<Values extends FieldValues>({
   name,
 }: Pick<FieldProps<Values>, 'form' | 'name'>) {
   const { t } = useTranslation();
-  const query = useListRequestsQuery({});
-  const requests = query.data?.items ?? [];
+  const query = useListRequestPagesInfiniteQuery({});
+  const requests = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   if (!query.data && query.error) {
     return (
@@ -53,6 +53,14 @@ export function LinkedRequestCard<Values extends FieldValues>({
           }),
         }))}
       />
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('ombudsman.form.olderRequests')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Card>
   );
 }

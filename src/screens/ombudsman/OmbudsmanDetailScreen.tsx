@@ -21,7 +21,7 @@ export function OmbudsmanDetailScreen({ navigation, route }: RouteProps<'Ombudsm
 
   return (
     <Screen
-      title={t('ombudsman.detail.title')}
+      title={t('common.navigation.ombudsman')}
       headerContent={protocol && <Protocol protocol={protocol} variant="header" />}
       onRefresh={query.refetch}
     >
