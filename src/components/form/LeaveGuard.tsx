@@ -1,14 +1,12 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppDialog } from '../AppDialog';
 import { Button } from '../Button';
+import { useBackInterception } from '../useBackInterception';
 import type { FormDraft } from './useFormDraft';
-
-/** What the back arrow, Android's back button and the iOS swipe dispatch. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface LeaveGuardProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -22,13 +20,7 @@ export function LeaveGuard<Values extends FieldValues>({ form, draft }: LeaveGua
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) {
-      setBlockedAction(action);
-    } else {
-      navigation.dispatch(action);
-    }
-  });
+  useBackInterception(isDirty, setBlockedAction);
 
   if (!blockedAction) {
     return null;

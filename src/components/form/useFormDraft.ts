@@ -33,7 +33,11 @@ export function useFormDraft<Values extends FieldValues>(
     return form.subscribe({
       formState: { values: true, isDirty: true },
       callback: ({ values, isDirty }) => {
-        if (isDeletedRef.current || !isDirty) return;
+        if (isDeletedRef.current) return;
+        if (!isDirty) {
+          store.dispatch(draftDeleted(key));
+          return;
+        }
         // A copy, because the store freezes what it receives and the form mutates its values.
         const draft = {
           values: JSON.parse(JSON.stringify(values)),

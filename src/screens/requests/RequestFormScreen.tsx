@@ -1,5 +1,71 @@
-import { Screen } from '../../components/Screen';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RequestFormScreen() {
-  return <Screen title="RequestForm" />;
+import { Button } from '../../components/Button';
+import { useAppForm } from '../../components/form/useAppForm';
+import { MessageView } from '../../components/MessageView';
+import { QueryStateView } from '../../components/QueryStateView';
+import { Screen } from '../../components/Screen';
+import { showTab } from '../../navigation/showTab';
+import type { RouteProps } from '../../navigation/types';
+import { type ServiceTypeView, useListServiceTypesQuery } from '../../services/api/generated';
+import { getServiceRoute } from '../services/serviceRoute';
+import { FormStep } from './form/FormStep';
+import { buildDraftKey, buildInitialValues, type RequestFormParams } from './form/formValues';
+import { ReviewStep } from './form/ReviewStep';
+import { usePhotoDraft } from './photos/usePhotoDraft';
+
+export function RequestFormScreen({ route: { params }, navigation }: RouteProps<'RequestForm'>) {
+  const { t } = useTranslation();
+  const query = useListServiceTypesQuery();
+  const service = query.currentData?.find(({ code }) => code === params.serviceCode);
+
+  if (service?.screen || (service?.requiresPeriodReview && !params.periodReview?.periods)) {
+    return <ServiceRedirect service={service} />;
+  }
+  if (service) {
+    return <RequestForm key={buildDraftKey(params)} service={service} params={params} />;
+  }
+  return (
+    <Screen title={t('requests.form.title')}>
+      <QueryStateView query={query}>
+        {() => (
+          <MessageView
+            icon="apps"
+            emblem="block"
+            title={t('requests.form.notOfferedTitle')}
+            message={t('problems.service_not_offered')}
+          >
+            <Button
+              label={t('requests.showServices')}
+              onPress={() => showTab(navigation, 'Services')}
+            />
+          </MessageView>
+        )}
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+/** For a link to a service that starts on another screen. */
+function ServiceRedirect({ service }: { service: ServiceTypeView }) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const { name, params } = getServiceRoute(service);
+    navigation.dispatch(StackActions.replace(name, params));
+  }, [navigation, service]);
+  return null;
+}
+
+function RequestForm({ service, params }: { service: ServiceTypeView; params: RequestFormParams }) {
+  const form = useAppForm(buildInitialValues(service, params));
+  const { draft, uploader } = usePhotoDraft(buildDraftKey(params), form);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const stepProps = { service, params, form, draft, uploader };
+  return isReviewing ? (
+    <ReviewStep {...stepProps} onEdit={() => setIsReviewing(false)} />
+  ) : (
+    <FormStep {...stepProps} onReview={() => setIsReviewing(true)} />
+  );
 }

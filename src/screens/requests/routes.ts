@@ -1,7 +1,9 @@
 import type { RouteTable } from '../../navigation/routeTable';
 import type { PeriodReviewSubmission } from '../../services/api/generated';
+import { RequestAnswersScreen } from './RequestAnswersScreen';
 import { RequestDetailScreen } from './RequestDetailScreen';
 import { RequestFormScreen } from './RequestFormScreen';
+import { SendDocumentsScreen } from './SendDocumentsScreen';
 
 export type RequestsParams = {
   RequestForm: {
@@ -12,9 +14,13 @@ export type RequestsParams = {
     periodReview?: PeriodReviewSubmission;
   };
   RequestDetail: { requestId: string; isJustSubmitted?: boolean };
+  RequestAnswers: { requestId: string };
+  SendDocuments: { requestId: string };
 };
 
 export const requestsRoutes: RouteTable<RequestsParams> = {
   RequestForm: { component: RequestFormScreen, path: 'services/:serviceCode' },
   RequestDetail: { component: RequestDetailScreen, path: 'requests/:requestId' },
+  RequestAnswers: { component: RequestAnswersScreen, path: 'requests/:requestId/answers' },
+  SendDocuments: { component: SendDocumentsScreen, path: 'requests/:requestId/documents' },
 };

@@ -1,0 +1,23 @@
+import { isOpenStatus } from '../../../domain/requests';
+import type { RequestDetail } from '../../../services/api/generated';
+import { MAX_PHOTO_COUNT } from '../../../services/api/uploads';
+import type { PhotoValues } from '../photos/photoUploader';
+
+export const DOCUMENTS_FIELD_KEY = 'documents';
+
+export interface DocumentValues extends PhotoValues {
+  note: string;
+  replacedUploadIds: string[];
+}
+
+/** How many photos the request accepts now. An answer to a requirement may replace sent ones. */
+export function countAcceptedPhotos({ status, photos }: RequestDetail): number {
+  if (status === 'pending_requirement') return MAX_PHOTO_COUNT;
+  return isOpenStatus(status) ? MAX_PHOTO_COUNT - photos.length : 0;
+}
+
+/** How many sent photos must give way to `newPhotoCount` new ones. */
+export function countReplacements({ status, photos }: RequestDetail, newPhotoCount: number) {
+  const excessCount = photos.length + newPhotoCount - MAX_PHOTO_COUNT;
+  return status === 'pending_requirement' ? Math.max(excessCount, 0) : 0;
+}
