@@ -1,5 +1,10 @@
 import type { Calendar } from '../../src/platform/calendar';
 
 export function createCalendar(): Calendar {
-  return {};
+  return {
+    openEventEditor: async (event) => {
+      console.info('Calendar event', event);
+      return 'saved';
+    },
+  };
 }

@@ -1,5 +1,2 @@
-import type { Location } from '../../src/platform/location';
-
-export function createLocation(): Location {
-  return {};
-}
+// expo-location works in a browser.
+export { createLocation } from '../../src/platform/native/location';

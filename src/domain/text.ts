@@ -20,7 +20,7 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
-function normalizeForSearch(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

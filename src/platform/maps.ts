@@ -1,1 +1,12 @@
-export type Maps = object;
+import type { ComponentType } from 'react';
+
+import type { Coordinates } from '../domain/distance';
+
+export interface PlaceMapProps {
+  place: Coordinates & { name: string };
+}
+
+export interface Maps {
+  /** A map with one marker, which fills its parent. Absent where no map can be drawn. */
+  PlaceMap?: ComponentType<PlaceMapProps>;
+}

@@ -1,5 +1,11 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
 import type { Maps } from '../maps';
+import { PlaceMap } from './PlaceMap';
 
 export function createMaps(): Maps {
-  return {};
+  // Android's MapView crashes without a Google key. Apple's needs none.
+  const canDrawMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey === true;
+  return canDrawMap ? { PlaceMap } : {};
 }

@@ -1,5 +1,76 @@
-import { Screen } from '../../components/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function AssessmentsScreen() {
-  return <Screen title="Assessments" />;
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
+import { MessageView } from '../../components/MessageView';
+import { QueryStateView } from '../../components/QueryStateView';
+import { Screen } from '../../components/Screen';
+import { listUpcoming } from '../../domain/appointments';
+import type { RouteProps } from '../../navigation/types';
+import type { AppointmentView } from '../../services/api/generated';
+import { getCurrentTime } from '../../services/clock';
+import { AppointmentBadge } from './AppointmentStatus';
+import { AppointmentSummary } from './AppointmentSummary';
+import { NoBookableRequest } from './NoBookableRequest';
+import { useAssessmentsQuery } from './useAssessmentsQuery';
+
+export function AssessmentsScreen({ navigation }: RouteProps<'Assessments'>) {
+  const { t } = useTranslation();
+  const { query, bookableRequests } = useAssessmentsQuery();
+  const bookButton = bookableRequests.length > 0 && (
+    <Button
+      icon="event"
+      label={t('assessments.book')}
+      onPress={() => navigation.navigate('AssessmentBooking')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('assessments.title')}
+      subtitle={t('assessments.subtitle')}
+      onRefresh={query.refetch}
+      footer={query.currentData?.appointments.length ? bookButton : undefined}
+    >
+      <QueryStateView query={query}>
+        {({ appointments }) => {
+          if (appointments.length > 0) return <AppointmentCards appointments={appointments} />;
+          if (!bookButton) return <NoBookableRequest />;
+          return (
+            <MessageView
+              icon="medical-services"
+              emblem="event"
+              title={t('assessments.empty.title')}
+              message={t('assessments.empty.message')}
+            >
+              {bookButton}
+            </MessageView>
+          );
+        }}
+      </QueryStateView>
+    </Screen>
+  );
+}
+
+function AppointmentCards({ appointments }: { appointments: AppointmentView[] }) {
+  const navigation = useNavigation();
+  const upcoming = listUpcoming(appointments, getCurrentTime());
+  const others = appointments.filter((appointment) => !upcoming.includes(appointment));
+
+  return [...upcoming, ...others].map((appointment) => (
+    <Card
+      key={appointment.id}
+      title={appointment.serviceName}
+      onPress={() => navigation.navigate('AssessmentDetail', { appointmentId: appointment.id })}
+    >
+      <AppointmentSummary appointment={appointment} />
+      <Row spreads>
+        <AppointmentBadge appointment={appointment} />
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Card>
+  ));
 }

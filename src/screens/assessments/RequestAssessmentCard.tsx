@@ -1,5 +1,65 @@
-import type { RequestDetail } from '../../services/api/generated';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function RequestAssessmentCard(_: { request: RequestDetail }) {
-  return null;
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { canBook } from '../../domain/appointments';
+import { type RequestDetail, useListAppointmentsQuery } from '../../services/api/generated';
+import { AppointmentBadge, AppointmentNotice } from './AppointmentStatus';
+import { AppointmentSummary } from './AppointmentSummary';
+
+/** Offers booking, or shows the request's latest appointment. */
+export function RequestAssessmentCard({ request }: { request: RequestDetail }) {
+  return request.requiresAssessment ? (
+    // An operator's change to a booking also updates its request; the remount fetches it again.
+    <AssessmentCard key={request.updatedAt} request={request} />
+  ) : null;
+}
+
+function AssessmentCard({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: appointments, isLoading } = useListAppointmentsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const appointment = appointments?.find(({ requestId }) => requestId === request.id);
+  const isBookable = canBook(request, appointments ?? []);
+  if (isLoading || (!appointment && !isBookable)) return null;
+
+  return (
+    <Card
+      title={t('assessments.requestCard.title')}
+      aside={appointment && <AppointmentBadge appointment={appointment} />}
+    >
+      {appointment ? (
+        <>
+          <AppointmentSummary appointment={appointment} />
+          <AppointmentNotice appointment={appointment} />
+        </>
+      ) : (
+        <AppText>{t('assessments.requestCard.message')}</AppText>
+      )}
+      {isBookable && (
+        <Button
+          icon="event"
+          label={t(appointment ? 'assessments.bookAgain' : 'assessments.book')}
+          onPress={() => navigation.navigate('AssessmentBooking', { requestId: request.id })}
+        />
+      )}
+      {appointment?.status === 'booked' && (
+        <Button
+          variant="outlined"
+          label={t('assessments.show')}
+          onPress={() =>
+            navigation.navigate(
+              'AssessmentDetail',
+              { appointmentId: appointment.id },
+              { pop: true },
+            )
+          }
+        />
+      )}
+    </Card>
+  );
 }
