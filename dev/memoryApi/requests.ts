@@ -1,6 +1,6 @@
 import { http, HttpResponse, type RequestHandler } from 'msw';
 
-import { isOpenStatus } from '../../src/screens/requests/requestStatus';
+import { isOpenStatus } from '../../src/domain/requests';
 import type { MemoryState } from '.';
 import { buildPendingRequest, buildRequest } from './requestData';
 import { createRequestWriteHandlers } from './requestWrites';

@@ -11,8 +11,9 @@ import { showTab } from '../../navigation/showTab';
 import type { RouteProps } from '../../navigation/types';
 import { type ServiceTypeView, useListServiceTypesQuery } from '../../services/api/generated';
 import { getServiceRoute } from '../services/serviceRoute';
+import { buildDraftKey } from './form/draftKey';
 import { FormStep } from './form/FormStep';
-import { buildDraftKey, buildInitialValues, type RequestFormParams } from './form/formValues';
+import { buildInitialValues, type RequestFormParams } from './form/formValues';
 import { ReviewStep } from './form/ReviewStep';
 import { usePhotoDraft } from './photos/usePhotoDraft';
 

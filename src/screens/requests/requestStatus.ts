@@ -20,9 +20,3 @@ export const REQUEST_STATUS_BADGES: Record<RequestStatus, BadgeProps> = {
   denied: { tone: 'danger', icon: 'cancel', label: t('requests.status.denied') },
   cancelled: { tone: 'neutral', icon: 'block', label: t('requests.status.cancelled') },
 };
-
-const CLOSED_STATUSES: RequestStatus[] = ['approved', 'denied', 'cancelled'];
-
-export function isOpenStatus(status: RequestStatus): boolean {
-  return !CLOSED_STATUSES.includes(status);
-}

@@ -16,6 +16,7 @@ import {
   type ServiceTypeView,
   useListServiceTypesQuery,
 } from '../../services/api/generated';
+import { UnsentRequests } from '../requests/UnsentRequests';
 import { TabScreen } from '../TabScreen';
 import { getServiceRoute } from './serviceRoute';
 
@@ -70,6 +71,7 @@ export function ServicesScreen() {
       }
       onRefresh={query.refetch}
     >
+      {searchText === '' && <UnsentRequests />}
       <QueryStateView query={query}>{renderServices}</QueryStateView>
     </TabScreen>
   );

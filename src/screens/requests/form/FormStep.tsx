@@ -7,6 +7,7 @@ import { DraftOffer } from '../../../components/form/DraftOffer';
 import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import type { FormDraft } from '../../../components/form/useFormDraft';
 import { Screen } from '../../../components/Screen';
+import { StepIndicator } from '../../../components/StepIndicator';
 import type { ServiceTypeView } from '../../../services/api/generated';
 import { PhotoField } from '../photos/PhotoField';
 import type { PhotoUploader } from '../photos/photoUploader';
@@ -42,7 +43,16 @@ export function FormStep(props: StepProps & { onReview: () => void }) {
   return (
     <Screen
       title={service.name}
-      subtitle={t('requests.form.duration', { count: service.estimatedMinutes })}
+      subtitle={
+        params.periodReview
+          ? undefined
+          : t('requests.form.duration', { count: service.estimatedMinutes })
+      }
+      headerContent={
+        params.periodReview && (
+          <StepIndicator stepNumber={3} stepCount={4} name={t('requests.form.stepName')} />
+        )
+      }
       footer={<Button label={t('requests.form.review')} onPress={openReview} />}
     >
       <OpenRequestWarning service={service} />

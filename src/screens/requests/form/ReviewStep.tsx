@@ -8,6 +8,7 @@ import { PasswordField } from '../../../components/form/PasswordField';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { Screen } from '../../../components/Screen';
+import { StepIndicator } from '../../../components/StepIndicator';
 import { useBackInterception } from '../../../components/useBackInterception';
 import { getProblem } from '../../../services/api/failure';
 import { type PhotoFormField, useCreateRequestMutation } from '../../../services/api/generated';
@@ -72,7 +73,12 @@ export function ReviewStep(props: StepProps & { onEdit: () => void }) {
   return (
     <Screen
       title={service.name}
-      subtitle={t('requests.review.subtitle')}
+      subtitle={params.periodReview ? undefined : t('requests.review.subtitle')}
+      headerContent={
+        params.periodReview && (
+          <StepIndicator stepNumber={4} stepCount={4} name={t('requests.review.stepName')} />
+        )
+      }
       footer={
         <>
           <SubmitButton

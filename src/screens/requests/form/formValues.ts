@@ -54,11 +54,6 @@ export function buildInitialValues(
   };
 }
 
-/** Each pre-fill has its own draft, so that a draft never replaces another subject's answers. */
-export function buildDraftKey({ serviceCode, answers, appealedRequestId }: RequestFormParams) {
-  return `request:${JSON.stringify({ serviceCode, answers, appealedRequestId })}`;
-}
-
 function parseAnswer(field: AnswerFormField, text: string): AnswerView {
   const answer = { key: field.key, label: field.label, choiceLabel: null };
   switch (field.type) {

@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addEvent,
+  buildDeniedRequest,
+  buildPendingRequest,
+  buildPhoto,
+  buildRequest,
+  moveRequest,
+} from '../../../dev/memoryApi/requestData';
+import type { RequestDetail } from '../../services/api/generated';
+import { renderScreen } from '../../test/renderScreen';
+
+function renderRequest(
+  request: RequestDetail,
+  name: 'RequestDetail' | 'RequestAnswers' | 'SendDocuments' = 'RequestDetail',
+) {
+  return renderScreen(name, {
+    params: { requestId: request.id },
+    arrange: ({ api }) => api.state.requests.unshift(request),
+  });
+}
+
+function buildFullRequest(): RequestDetail {
+  return { ...buildPendingRequest(), photos: Array.from({ length: 5 }, () => buildPhoto('Laudo')) };
+}
+
+describe('catalogue', () => {
+  it('finds a service by its everyday name, without accents', async () => {
+    const { user } = await renderScreen('Services');
+    await screen.findByText('Salário-maternidade');
+
+    await user.paste(screen.getByLabelText('Buscar serviço'), 'auxilio doenca');
+
+    expect(screen.getByText('Auxílio por incapacidade temporária')).toBeOnTheScreen();
+    expect(screen.queryByText('Salário-maternidade')).toBeNull();
+  });
+
+  it('leads back from a search without results', async () => {
+    const { user } = await renderScreen('Services');
+    await user.paste(screen.getByLabelText('Buscar serviço'), 'passaporte');
+
+    await user.press(await screen.findByText('Ver todos os serviços'));
+
+    expect(screen.getByText('Salário-maternidade')).toBeOnTheScreen();
+  });
+});
+
+describe('list', () => {
+  it('filters by status', async () => {
+    const { user } = await renderScreen('MyRequests');
+    await screen.findByText('Pensão por morte');
+
+    await user.press(screen.getByRole('tab', { name: 'Enviado' }));
+
+    expect(await screen.findByText('Auxílio por incapacidade temporária')).toBeOnTheScreen();
+    expect(screen.queryByText('Pensão por morte')).toBeNull();
+  });
+});
+
+describe('detail', () => {
+  it('counts the days to the deadline of a requirement', async () => {
+    await renderRequest(buildPendingRequest());
+
+    expect(await screen.findByText(/^Prazo: .* \(26 dias\)$/)).toBeOnTheScreen();
+  });
+
+  it('still takes documents after the deadline', async () => {
+    await renderRequest(moveRequest(buildRequest(), 'pending_requirement', { dayOffset: -31 }));
+
+    expect(await screen.findByText(/^O prazo terminou em/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Enviar documento')).toBeEnabled();
+  });
+
+  it("shows an operator's message", async () => {
+    const request = buildRequest();
+    addEvent(request, { kind: 'message_added', message: 'Falta só a assinatura.' });
+
+    await renderRequest(request);
+
+    expect(await screen.findByText('Falta só a assinatura.')).toBeOnTheScreen();
+  });
+
+  it('explains a cancellation that came too late', async () => {
+    const request = buildRequest();
+    const { user } = await renderRequest(request);
+    await user.press(await screen.findByText('Cancelar pedido'));
+    moveRequest(request, 'in_analysis');
+
+    await user.press(screen.getByText('Sim, cancelar'));
+
+    expect(await screen.findByText(/^O pedido já avançou/)).toBeOnTheScreen();
+    expect(await screen.findByText('Estamos analisando seu pedido')).toBeOnTheScreen();
+  });
+
+  it('opens an appeal that names the denied request', async () => {
+    const { user } = await renderRequest(buildDeniedRequest());
+
+    await user.press(await screen.findByText('Entrar com recurso'));
+
+    expect(await screen.findByText('Pedido negado')).toBeOnTheScreen();
+    expect(screen.getByText(/^O laudo não mostra/)).toBeOnTheScreen();
+  });
+
+  it('loads a sent photo with the token, past the disk cache', async () => {
+    await renderRequest(buildRequest({ photos: [buildPhoto('Laudo')] }), 'RequestAnswers');
+
+    const photo = await screen.findByLabelText('Ampliar Laudo, foto 1');
+
+    const [image] = photo.findAllByProps({ cachePolicy: 'memory' });
+    expect(image?.props.source.headers).toEqual({ Authorization: 'Bearer seeded-token' });
+  });
+});
+
+describe('documents', () => {
+  async function renderWithNewPhoto(request: RequestDetail) {
+    const { user } = await renderRequest(request, 'SendDocuments');
+    await user.press(await screen.findByText('Adicionar'));
+    await user.press(screen.getByText('Tirar foto'));
+    await screen.findByLabelText(/^Remover/);
+    return user;
+  }
+
+  it('asks which photo a sixth one replaces', async () => {
+    const user = await renderWithNewPhoto(buildFullRequest());
+
+    await user.press(screen.getByText('Confirmar envio'));
+
+    expect(await screen.findByText('Marque 1 foto para substituir.')).toBeOnTheScreen();
+  });
+
+  it('replaces the chosen photo', async () => {
+    const request = buildFullRequest();
+    const replacedPhoto = request.photos[1];
+    const user = await renderWithNewPhoto(request);
+    await user.press(screen.getByLabelText('Substituir Laudo, foto 2'));
+
+    await user.press(screen.getByText('Confirmar envio'));
+
+    await screen.findByText('Estamos analisando seu pedido');
+    expect(request.photos).toHaveLength(5);
+    expect(request.photos).not.toContain(replacedPhoto);
+  });
+
+  it('takes no more than five photos without a requirement', async () => {
+    await renderRequest(moveRequest(buildFullRequest(), 'in_analysis'), 'SendDocuments');
+
+    expect(await screen.findByText(/^Este pedido já tem 5 fotos/)).toBeOnTheScreen();
+  });
+});
