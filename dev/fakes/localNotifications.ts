@@ -1,12 +1,17 @@
 import type { LocalNotification, LocalNotifications } from '../../src/platform/localNotifications';
 
 export function createLocalNotifications() {
-  const tapHandlers = new Set<(requestId: string) => void>();
+  let tapHandler: ((requestId: string) => void) | undefined;
+  let pendingTap: string | undefined;
   const fake = {
     isPermissionGranted: true,
     permissionRequestCount: 0,
     scheduled: new Map<string, LocalNotification>(),
-    emitTap: (requestId: string) => tapHandlers.forEach((handler) => handler(requestId)),
+    /** As on a phone, a tap that nothing listens for waits for the next subscriber. */
+    emitTap(requestId: string) {
+      pendingTap = tapHandler ? undefined : requestId;
+      tapHandler?.(requestId);
+    },
 
     async requestPermission() {
       fake.permissionRequestCount += 1;
@@ -23,8 +28,11 @@ export function createLocalNotifications() {
       fake.scheduled.clear();
     },
     onTap(handler: (requestId: string) => void) {
-      tapHandlers.add(handler);
-      return () => void tapHandlers.delete(handler);
+      tapHandler = handler;
+      if (pendingTap) fake.emitTap(pendingTap);
+      return () => {
+        tapHandler = undefined;
+      };
     },
   };
   return fake satisfies LocalNotifications;

@@ -31,7 +31,7 @@ export function createProblemResponse(
   extensions: Partial<Problem> = {},
 ) {
   const problem: Problem = { status, code, title: code, detail: code, ...extensions };
-  return HttpResponse.json(problem, { status });
+  return HttpResponse.json(problem, { status, headers: { 'X-Request-Id': '5f0c2a9be41d7368' } });
 }
 
 export function createEmptyResponse() {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { describeRecency } from '../../components/describeTime';
-import { Icon, IconTile } from '../../components/Icon';
+import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { DATE_PATTERNS, formatInstant } from '../../domain/dates';
 import { capitalizeText, spellDigits } from '../../domain/text';
@@ -23,7 +23,7 @@ export function InboxCard({ entry, onPress }: InboxCardProps) {
   const { icon, tone, title, subject } = describeEntry(entry);
   const isUnread = entry.readAt === null;
   const day = capitalizeText(describeRecency(entry.createdAt));
-  const time = `${day}, ${formatInstant(entry.createdAt, DATE_PATTERNS.time)}`;
+  const time = `${day} · ${formatInstant(entry.createdAt, DATE_PATTERNS.time)}`;
   const spokenSubject = t('common.protocol.label', { number: spellDigits(entry.protocol) });
 
   return (
@@ -33,7 +33,7 @@ export function InboxCard({ entry, onPress }: InboxCardProps) {
         .filter(Boolean)
         .join('. ')}
     >
-      <Row>
+      <Row style={styles.row}>
         <IconTile name={icon} tone={tone} />
         <Column fills gap="xs">
           <AppText variant={isUnread ? 'bodyBold' : 'body'}>{title}</AppText>
@@ -49,13 +49,13 @@ export function InboxCard({ entry, onPress }: InboxCardProps) {
             <Caption style={styles.time}>{time}</Caption>
           </Row>
         </Column>
-        <Icon name="chevron-right" color="textSecondary" />
       </Row>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { alignItems: 'flex-start' },
   newMark: {
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,

@@ -51,6 +51,7 @@ function MarkAllReadButton({ newestId }: { newestId: string }) {
 
   return (
     <SubmitButton
+      variant="outlined"
       icon="done-all"
       label={t('inbox.markAllRead')}
       mutation={{ isLoading }}
