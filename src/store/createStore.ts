@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Environment } from '../platform/environment';
-import { baseApi } from '../services/api/baseApi';
+import { api } from '../services/api/generated';
 import { createCrashReportMiddleware } from '../services/crashReports/middleware';
 import { createPersistenceMiddleware } from '../services/storage/persistenceMiddleware';
 import { staleEntriesMiddleware } from '../services/storage/staleEntriesMiddleware';
@@ -18,7 +18,7 @@ import { sessionEnded, sessionSlice } from './sessionSlice';
 import { simulationSlice } from './simulationSlice';
 
 const combinedReducer = combineSlices(
-  baseApi,
+  api,
   biometricsSlice,
   connectivitySlice,
   draftsSlice,
@@ -48,7 +48,7 @@ export function createStore(environment: Environment) {
         serializableCheck: false,
       }).concat(
         staleEntriesMiddleware,
-        baseApi.middleware,
+        api.middleware,
         createPersistenceMiddleware(storage),
         createCrashReportMiddleware(environment),
       ),

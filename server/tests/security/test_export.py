@@ -49,6 +49,14 @@ async def test_export_holds_only_the_events_of_the_callers_requests(client, user
     assert [event["message"] for event in tables["request_events"]] == ["own"]
 
 
+async def test_export_names_the_service_of_a_request(client, user):
+    await create_request(user)
+
+    tables = await export_tables(client)
+
+    assert tables["service_requests"][0]["service_name"] == "Pensão por morte"
+
+
 async def test_export_holds_nothing_of_another_user(client):
     other_user = await create_user()
     await create_period(other_user)

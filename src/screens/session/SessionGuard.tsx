@@ -8,12 +8,14 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { IdleWarning } from './IdleWarning';
 import { useIdleMonitor } from './useIdleMonitor';
+import { useOfflinePrefetch } from './useOfflinePrefetch';
 
-/** Ends an idle session, and keeps personal data out of the app switcher. */
+/** Ends an idle session, fills the offline cache, and keeps personal data out of the app switcher. */
 export function SessionGuard({ children }: PropsWithChildren) {
   const { screenPrivacy } = useAdapters();
   const userId = useAppSelector(selectUserId);
   const { warningSecondCount, recordActivity, dismissWarning } = useIdleMonitor();
+  useOfflinePrefetch();
 
   useEffect(() => {
     void screenPrivacy.hideFromAppSwitcher();

@@ -14,7 +14,11 @@ import { cacheRestored, getCacheEntry } from './cacheEntries';
 export const cacheEntryMarkedStale = createAction<string>('cache/entryMarkedStale');
 
 interface QueryThunkAction {
-  meta?: { condition?: boolean; requestStatus?: string; arg?: { queryCacheKey?: string } };
+  meta?: {
+    condition?: boolean;
+    requestStatus?: string;
+    arg?: { queryCacheKey?: string; subscribe?: boolean };
+  };
 }
 
 /**
@@ -55,10 +59,11 @@ export const staleEntriesMiddleware: Middleware<
 
     const result = next(action);
     const { arg, condition, requestStatus } = (action as QueryThunkAction).meta ?? {};
-    // `condition` means that RTK Query answered from the cache, without a call.
-    const wasRead = condition || requestStatus === 'pending';
-    if (arg?.queryCacheKey && wasRead && staleKeys.delete(arg.queryCacheKey) && condition) {
-      refetchEntry(arg.queryCacheKey);
+    if (arg?.queryCacheKey && requestStatus === 'pending') {
+      staleKeys.delete(arg.queryCacheKey);
+    } else if (arg?.queryCacheKey && arg.subscribe && condition) {
+      // A screen subscribed, and RTK Query answered from the cache without a call.
+      if (staleKeys.delete(arg.queryCacheKey)) refetchEntry(arg.queryCacheKey);
     }
     return result;
   };

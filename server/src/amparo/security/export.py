@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Table, bindparam, select
+from sqlalchemy import ColumnElement, Select, Table, Uuid, bindparam, select
 
 from amparo.clock import get_current_time
 from amparo.database import Executor
@@ -16,11 +16,17 @@ EXPORTED_TABLES = (
     "users",
     "user_sessions",
     "device_credentials",
+    "bank_accounts",
     "contribution_periods",
+    "benefits",
+    "statement_entries",
+    "declarations",
     "service_requests",
     "request_events",
     "request_attachments",
     "uploads",
+    "appointments",
+    "ombudsman_messages",
     "notifications",
 )
 EXCLUDED_TABLES = {
@@ -29,9 +35,12 @@ EXCLUDED_TABLES = {
     "registration_codes": "holds a hash of a single-use secret",
     "registration_tokens": "holds a hash of a single-use secret",
     "password_reset_codes": "holds a hash of a single-use secret",
+    "email_change_codes": "holds a hash of a single-use secret",
     "idempotency_records": "holds only the keys of recent retries",
 }
 EXCLUDED_COLUMN_SUFFIXES = ("_hash", "idempotency_key")
+# A reference to one of these tables is exported with the row's name, since an id tells nothing.
+NAME_LABELS = {"service_types": "service_name", "branches": "branch_name"}
 
 
 async def export_account(executor: Executor, *, person_id: UUID) -> AccountExport:
@@ -46,11 +55,18 @@ async def export_account(executor: Executor, *, person_id: UUID) -> AccountExpor
 def select_owned_rows(table_name: str) -> Select[Any]:
     table = load_metadata().tables[table_name]
     columns = [column for column in table.c if not column.name.endswith(EXCLUDED_COLUMN_SUFFIXES)]
-    return select(*columns).where(build_owner_condition(table)).order_by(*table.primary_key)
+    names = [
+        select(key.column.table.c.name)
+        .where(key.column == key.parent)
+        .label(NAME_LABELS[key.column.table.name])
+        for key in table.foreign_keys
+        if key.column.table.name in NAME_LABELS
+    ]
+    return select(*columns, *names).where(build_owner_condition(table)).order_by(*table.primary_key)
 
 
 def build_owner_condition(table: Table) -> ColumnElement[bool]:
-    person_id = bindparam("person_id", type_=load_metadata().tables["users"].c.id.type)
+    person_id = bindparam("person_id", type_=Uuid)
     if table.name in {"insured_persons", "users"}:
         return table.c.id == person_id
     for column_name in ("person_id", "user_id"):
