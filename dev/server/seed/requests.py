@@ -6,6 +6,7 @@ from functools import partial
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.requests.models import EventAuthor, RequestStatus
+from seed.assessments import book_next_week
 from seed.dates import TODAY
 from seed.people import WORKER_ID
 from seed.request_steps import move_past_request, submit_past_request
@@ -101,9 +102,7 @@ async def seed_request_with_assessment(session: AsyncSession) -> None:
         answers={"lastDayWorked": format_past_date(days_ago=23), "workAccident": "no"},
         photo_field="medicalCertificate",
     )
-    await move_past_request(
-        session, request_id, RequestStatus.ASSESSMENT_SCHEDULED, days_ago=5, author=EventAuthor.USER
-    )
+    await book_next_week(session, person_id=WORKER_ID, request_id=request_id, days_ago=5)
 
 
 async def seed_request_with_requirement(session: AsyncSession) -> None:

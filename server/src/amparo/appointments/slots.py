@@ -26,7 +26,7 @@ INSERT_SLOT = (
     .on_conflict_do_update(
         index_elements=[AssessmentSlot.branch_id, AssessmentSlot.starts_at],
         set_={"withdrawn": False},
-        where=AssessmentSlot.withdrawn,
+        where=AssessmentSlot.withdrawn.is_(True),
     )
     .returning(AssessmentSlot.id)
 )
