@@ -6,6 +6,7 @@ import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
+import { DATE_PATTERNS } from '../../domain/dates';
 import type { RouteProps } from '../../navigation/types';
 import { AppointmentDetails } from './AppointmentDetails';
 import { describeStart } from './describeStart';
@@ -59,7 +60,7 @@ export function AssessmentDetailScreen({ navigation, route }: RouteProps<'Assess
           icon="event"
           emblem="success"
           title={t(`assessments.detail.${result}Title`)}
-          message={`${describeStart(appointment)}\n${appointment.branch.name}`}
+          message={`${describeStart(appointment, DATE_PATTERNS.dayMonth)}\n${appointment.branch.name}`}
           onDismiss={closeResult}
         >
           <Button label={t('assessments.detail.showDetails')} onPress={closeResult} />

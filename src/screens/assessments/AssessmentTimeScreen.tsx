@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { HelpLineButton } from '../../components/HelpLineButton';
 import { ListRow } from '../../components/ListRow';
-import { AppText } from '../../components/AppText';
 import { MessageView } from '../../components/MessageView';
 import { Notice } from '../../components/Notice';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
-import { formatDate } from '../../domain/dates';
+import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { formatDistance } from '../../domain/distance';
 import type { RouteProps } from '../../navigation/types';
 import { useListFreeDatesQuery } from '../../services/api/appointments';
@@ -24,7 +24,10 @@ export function AssessmentTimeScreen({ navigation, route }: RouteProps<'Assessme
   const { requestId, serviceName, appointmentId, branch } = route.params;
   const query = useListFreeDatesQuery({ branchId: branch.id }, { refetchOnMountOrArgChange: true });
   const currentBooking = useListAppointmentsQuery().data?.find(({ id }) => id === appointmentId);
-  const { slot, selectSlot, confirmSlot, mutation } = useSlotConfirmation(requestId, appointmentId);
+  const { slot, selectSlot, confirmSlot, mutation, wasSlotLost } = useSlotConfirmation(
+    requestId,
+    appointmentId,
+  );
   const changeBranch = () => navigation.popTo('AssessmentBooking', { requestId, appointmentId });
 
   const confirmLabel = slot
@@ -57,7 +60,7 @@ export function AssessmentTimeScreen({ navigation, route }: RouteProps<'Assessme
         <Notice
           tone="info"
           icon="event"
-          title={describeStart(currentBooking)}
+          title={describeStart(currentBooking, DATE_PATTERNS.dayMonth)}
           message={t('assessments.booking.currentBooking')}
         />
       )}
@@ -82,6 +85,7 @@ export function AssessmentTimeScreen({ navigation, route }: RouteProps<'Assessme
               branchId={branch.id}
               freeDates={freeDates}
               initialDate={freeDates[0]}
+              wasSlotLost={wasSlotLost}
               slot={slot}
               onChange={selectSlot}
             />

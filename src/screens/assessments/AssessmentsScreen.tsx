@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
@@ -67,8 +67,10 @@ function AppointmentCards({ appointments }: { appointments: AppointmentView[] })
       onPress={() => navigation.navigate('AssessmentDetail', { appointmentId: appointment.id })}
     >
       <AppointmentSummary appointment={appointment} />
-      <Row spreads>
-        <AppointmentBadge appointment={appointment} />
+      <Row>
+        <Column fills>
+          <AppointmentBadge appointment={appointment} />
+        </Column>
         <Icon name="chevron-right" color="textSecondary" />
       </Row>
     </Card>

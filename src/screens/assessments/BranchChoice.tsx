@@ -83,16 +83,18 @@ function BranchOption({ branch, onPress }: BranchOptionProps) {
         <AppText>{branch.address}</AppText>
         <Caption>{formatCity(branch)}</Caption>
       </Column>
-      <Row spreads>
-        {date ? (
-          <Badge
-            tone="success"
-            icon="event-available"
-            label={t('assessments.booking.nextFreeDate', { date })}
-          />
-        ) : (
-          <Badge tone="neutral" icon="event-busy" label={t('assessments.booking.noFreeDate')} />
-        )}
+      <Row>
+        <Column fills>
+          {date ? (
+            <Badge
+              tone="success"
+              icon="event-available"
+              label={t('assessments.booking.nextFreeDate', { date })}
+            />
+          ) : (
+            <Badge tone="neutral" icon="event-busy" label={t('assessments.booking.noFreeDate')} />
+          )}
+        </Column>
         <Icon name="chevron-right" color="textSecondary" />
       </Row>
     </Card>

@@ -1,4 +1,4 @@
-import { use, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,16 +28,29 @@ interface SlotPickerProps extends SlotSelectionProps {
   branchId: string;
   freeDates: string[];
   initialDate: string;
+  /** True after someone else took the chosen slot. It brings the other times into view. */
+  wasSlotLost: boolean;
 }
 
 /** A calendar of free days, and the free times of the selected one. */
-export function SlotPicker({ branchId, freeDates, initialDate, slot, onChange }: SlotPickerProps) {
+export function SlotPicker({
+  branchId,
+  freeDates,
+  initialDate,
+  wasSlotLost,
+  slot,
+  onChange,
+}: SlotPickerProps) {
   const scrollToView = use(ScrollToViewContext);
   const timesRef = useRef<View>(null);
   const [chosenDate, setChosenDate] = useState(initialDate);
   // The chosen day may have filled up or passed since it was chosen.
   const localDate = slot || freeDates.includes(chosenDate) ? chosenDate : initialDate;
   const query = useListSlotsQuery({ branchId, localDate }, { refetchOnMountOrArgChange: true });
+
+  useEffect(() => {
+    if (wasSlotLost && timesRef.current) scrollToView(timesRef.current);
+  }, [scrollToView, wasSlotLost]);
 
   const selectDate = (date: string) => {
     setChosenDate(date);

@@ -17,9 +17,9 @@ export function formatLocalTime({ localDate, localTime }: LocalStart): string {
 }
 
 /** "Terça-feira, 19 de janeiro de 2027, às 9h20" */
-export function describeStart(start: LocalStart): string {
+export function describeStart(start: LocalStart, pattern: string = DATE_PATTERNS.long): string {
   return t('assessments.dateAndTime', {
-    date: describeDay(start.localDate, DATE_PATTERNS.long),
+    date: describeDay(start.localDate, pattern),
     time: formatLocalTime(start),
   });
 }

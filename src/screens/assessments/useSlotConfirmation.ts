@@ -25,6 +25,10 @@ function buildResultAction(state: NavigationState, params: AssessmentsParams['As
   });
 }
 
+function isSlotUnavailable(error: unknown): boolean {
+  return getProblem(error)?.code === 'slot_unavailable';
+}
+
 /** Holds the chosen slot, and books it or moves the appointment `appointmentId` to it. */
 export function useSlotConfirmation(requestId: string, appointmentId: string | undefined) {
   const navigation = useNavigation();
@@ -57,10 +61,11 @@ export function useSlotConfirmation(requestId: string, appointmentId: string | u
       navigation.dispatch((state) =>
         buildResultAction(state, { appointmentId: appointment.id, result }),
       );
-    } else if (getProblem(error)?.code === 'slot_unavailable') {
+    } else if (isSlotUnavailable(error)) {
       setSelection(undefined);
     }
   };
 
-  return { slot: selection?.slot, selectSlot, confirmSlot, mutation };
+  const wasSlotLost = isSlotUnavailable(mutation.error);
+  return { slot: selection?.slot, selectSlot, confirmSlot, mutation, wasSlotLost };
 }
