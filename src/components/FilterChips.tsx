@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { createStyles, radius, spacing } from '../theme';
@@ -18,8 +19,18 @@ export function FilterChips<Value extends string>({
   onChange,
 }: FilterChipsProps<Value>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = chipOffsets[value];
+  // Keeps the selected chip in view, with the edge of the one before it.
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * spacing.xl) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -34,6 +45,9 @@ export function FilterChips<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+            }
             style={[styles.chip, isSelected && styles.selectedChip]}
           >
             <AppText

@@ -1,5 +1,6 @@
 import type { BenefitRecord } from '../../services/api/generated';
 import { applyMask } from '../text';
+import { shiftMonth } from './references';
 
 export function formatBenefitNumber(number: string): string {
   return applyMask(number, '000.000.000-0');
@@ -17,4 +18,11 @@ export function formatBenefit({ kind, number }: Pick<BenefitRecord, 'kind' | 'nu
 /** The last day that a declaration may cover: today, or the day on which the benefit ended. */
 export function getLastDeclarableDate({ endDate }: BenefitRecord, today: string): string {
   return endDate !== null && endDate < today ? endDate : today;
+}
+
+/** The last twelve months that may be declared, or the benefit's whole life if it is shorter. */
+export function suggestDeclarationPeriod(benefit: BenefitRecord, today: string) {
+  const periodTo = getLastDeclarableDate(benefit, today);
+  const firstDay = `${shiftMonth(periodTo.slice(0, 7), -11)}-01`;
+  return { periodFrom: firstDay < benefit.startDate ? benefit.startDate : firstDay, periodTo };
 }

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 
-import type { DeductionMeta, StatementEntry } from '../../services/api/generated';
+import type { CreditMeta, DeductionMeta, StatementEntry } from '../../services/api/generated';
 import { sumMoney } from '../money';
 
+export type Credit = StatementEntry & { meta: CreditMeta };
 export type Deduction = StatementEntry & { meta: DeductionMeta };
 
 export interface PaymentTotals {
@@ -13,11 +14,11 @@ export interface PaymentTotals {
 
 export interface MonthlyPayment extends PaymentTotals {
   month: string;
-  credits: StatementEntry[];
+  credits: Credit[];
   deductions: Deduction[];
 }
 
-function isCredit(entry: StatementEntry): boolean {
+function isCredit(entry: StatementEntry): entry is Credit {
   return entry.meta.kind === 'credit';
 }
 

@@ -29,7 +29,7 @@ export function createDocuments(): Documents {
     async shareTextFile({ fileName, mimeType, text }) {
       const file = new File(Paths.cache, PRINT_DIRECTORY_NAME, fileName);
       file.create({ intermediates: true, overwrite: true });
-      await file.write(text);
+      file.write(text);
       await shareAsync(file.uri, { mimeType });
     },
 

@@ -1,9 +1,9 @@
 import type { RouteTable } from '../../navigation/routeTable';
+import type { StatementType } from '../../services/api/generated';
 import { StatementsScreen } from './StatementsScreen';
 
 export type StatementsParams = {
-  Statements:
-    { type?: 'benefit_payment' | 'income_tax' | 'contribution' | 'payroll_loan' } | undefined;
+  Statements: { type?: StatementType; benefitId?: string } | undefined;
 };
 
 export const statementsRoutes: RouteTable<StatementsParams> = {

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+
+import { radius, useTheme } from '../theme';
+
+const BAR_HEIGHT = 10;
+
+/** Decorative: the text beside it states the figures. `fraction` is from 0 to 1. */
+export function ProgressBar({ fraction }: { fraction: number }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Bar
+        animated={false}
+        progress={fraction}
+        width={null}
+        height={BAR_HEIGHT}
+        borderWidth={0}
+        borderRadius={radius.pill}
+        color={colors.primary}
+        unfilledColor={colors.tint}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Caption, Heading } from '../../components/AppText';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Divider, Row } from '../../components/layout';
+import { ValueRow } from '../../components/ListRow';
+import { Touchable } from '../../components/Touchable';
+import { formatMoney } from '../../domain/money';
+import type { Deduction, MonthlyPayment } from '../../domain/statements/payments';
+import { formatMonth } from '../../domain/statements/references';
+import { capitalizeText } from '../../domain/text';
+import { describeCreditor } from '../../services/describeStatement';
+import { createStyles, radius, spacing } from '../../theme';
+
+/** The limit of the request form's "deduction" field. */
+const MAX_ANSWER_LENGTH = 200;
+
+interface PaymentMonthCardProps {
+  payment: MonthlyPayment;
+  onShare: () => void;
+}
+
+export function PaymentMonthCard({ payment, onShare }: PaymentMonthCardProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const month = formatMonth(payment.month);
+  return (
+    <Card>
+      <Row style={styles.titleRow}>
+        <Heading style={styles.title}>{capitalizeText(month)}</Heading>
+        <IconButton
+          icon="file-download"
+          label={t('statements.payments.shareMonth', { month })}
+          onPress={onShare}
+        />
+      </Row>
+      {payment.credits.map(({ id, description, amount }) => (
+        <ValueRow key={id} label={description} value={formatMoney(amount)} />
+      ))}
+      {payment.deductions.map((deduction) => (
+        <DeductionRow key={deduction.id} deduction={deduction} />
+      ))}
+      <Divider />
+      <ValueRow label={t('statements.payments.net')} value={formatMoney(payment.netAmount)} />
+    </Card>
+  );
+}
+
+function DeductionRow({ deduction }: { deduction: Deduction }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { description, amount, reference, meta } = deduction;
+  const creditor = describeCreditor(meta);
+  const summary = `${description} · ${formatMoney(amount)} · ${creditor}`;
+
+  const openDispute = () =>
+    navigation.navigate('RequestForm', {
+      serviceCode: 'dispute_deduction',
+      answers: {
+        month: formatMonth(reference, 'MM/yyyy'),
+        deduction: summary.slice(0, MAX_ANSWER_LENGTH),
+      },
+    });
+
+  const disputeButton = (
+    <Touchable
+      aria-label={t('statements.payments.disputeLabel', { deduction: summary })}
+      onPress={openDispute}
+      style={styles.disputeButton}
+    >
+      <AppText
+        variant="label"
+        color="primary"
+        tone={meta.isNew ? 'warning' : undefined}
+        style={styles.link}
+      >
+        {t('statements.payments.dispute')}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Column gap="xs">
+      <Row spreads accessible>
+        <AppText style={styles.text}>{description}</AppText>
+        <AppText variant="bodyBold" color="error">
+          {formatMoney(`-${amount}`)}
+        </AppText>
+      </Row>
+      {meta.isNew ? (
+        <>
+          <Caption>{creditor}</Caption>
+          <Row spreads gap="sm" style={styles.newDeduction}>
+            <Row gap="sm" style={styles.note}>
+              <Icon name="new-releases" tone="warning" />
+              <Caption tone="warning" style={styles.text}>
+                {t('statements.payments.newDeduction')}
+              </Caption>
+            </Row>
+            {disputeButton}
+          </Row>
+        </>
+      ) : (
+        <Row spreads style={styles.knownDeduction}>
+          <Caption style={styles.note}>{creditor}</Caption>
+          {disputeButton}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  titleRow: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  title: { flex: 1 },
+  text: { flexShrink: 1 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  newDeduction: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: tones.warning.fill,
+  },
+  knownDeduction: { marginVertical: -spacing.xs },
+  disputeButton: { justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
+}));
