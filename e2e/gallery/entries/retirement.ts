@@ -3,14 +3,11 @@ import type { Page } from '@playwright/test';
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { buildContributionPeriod, makeEligibleMan } from '../../../dev/memoryApi/retirement';
 import { makeRetiree } from '../../../dev/memoryApi/statementData';
+import { pressButton } from '../../support/requestForm';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
 
 const CALCULATOR_PATH = '/retirement';
 const APPLICATION_PATH = '/retirement/application';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function removePeriods({ state }: MemoryApi) {
   state.contributionPeriods = [];
@@ -84,7 +81,7 @@ const calculatorEntries: GalleryEntry[] = [
     name: 'retirement-calculator-retired',
     path: CALCULATOR_PATH,
     arrange: ({ state }) => makeRetiree(state),
-    expectedText: 'Você já recebe aposentadoria',
+    expectedText: 'Você já se aposentou',
   },
   {
     name: 'retirement-calculator-issues',
@@ -144,7 +141,7 @@ const applicationEntries: GalleryEntry[] = [
         request.serviceName = 'Aposentadoria por idade';
       }
     },
-    expectedText: 'Você já tem um pedido de aposentadoria',
+    expectedText: 'Você já tem um pedido aberto',
   },
   {
     name: 'retirement-review-unanswered',
@@ -152,7 +149,7 @@ const applicationEntries: GalleryEntry[] = [
     arrange: arrangeRecordIssues,
     act: async (page) => {
       await openReview(page);
-      await pressButton(page, /^Continuar$/);
+      await pressButton(page, 'Continuar');
     },
     expectedText: 'Escolha uma opção.',
   },

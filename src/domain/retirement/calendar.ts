@@ -12,6 +12,15 @@ export interface Duration {
 }
 
 const MONTHS_IN_YEAR = 12;
+const HALF_MONTH_DAYS = 15;
+
+function buildDuration(monthCount: number, days: number): Duration {
+  return {
+    years: Math.floor(monthCount / MONTHS_IN_YEAR),
+    months: monthCount % MONTHS_IN_YEAR,
+    days,
+  };
+}
 
 function toUtcDate(day: number): UTCDate {
   return new UTCDate(day * millisecondsInDay);
@@ -45,15 +54,17 @@ export function measureDuration(startDay: number, endDay: number): Duration {
   if (addCivilTime(startDay, 0, monthCount) > endDay) {
     monthCount -= 1;
   }
-  return {
-    years: Math.floor(monthCount / MONTHS_IN_YEAR),
-    months: monthCount % MONTHS_IN_YEAR,
-    days: endDay - addCivilTime(startDay, 0, monthCount),
-  };
+  return buildDuration(monthCount, endDay - addCivilTime(startDay, 0, monthCount));
 }
 
-export function measureDateDistance(startDate: string, endDate: string): Duration {
-  return measureDuration(toDayNumber(startDate), toDayNumber(endDate));
+/** The distance between two dates in either order: to the nearest month, or in days under a month. */
+export function measureRoundedDistance(date: string, otherDate: string): Duration {
+  const dayNumbers = [toDayNumber(date), toDayNumber(otherDate)];
+  const duration = measureDuration(Math.min(...dayNumbers), Math.max(...dayNumbers));
+  const monthCount = duration.years * MONTHS_IN_YEAR + duration.months;
+  return monthCount === 0
+    ? duration
+    : buildDuration(monthCount + (duration.days > HALF_MONTH_DAYS ? 1 : 0), 0);
 }
 
 export function isZeroDuration({ years, months, days }: Duration): boolean {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 
-/** The request form shows the steps after these: the service's questions and the final review. */
 const STEP_NUMBERS = { estimateStep: 1, reviewStep: 2 };
-const STEP_COUNT = 4;
+/** The last step is the request form. */
+const STEP_COUNT = 3;
 
 interface ApplicationStepProps extends Omit<ScreenProps, 'title'> {
   /** Absent when the application cannot proceed. */

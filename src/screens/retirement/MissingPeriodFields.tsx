@@ -75,9 +75,9 @@ export function MissingPeriodFields({ form }: { form: UseFormReturn<PeriodReview
           icon="delete"
           title={t('retirement.review.removeMissingTitle')}
           message={t('retirement.review.removeMissingMessage')}
-          dismissLabel={t('retirement.simulation.keep')}
+          dismissLabel={t('retirement.removal.keep')}
           onDismiss={() => setRemovalIndex(undefined)}
-          confirmLabel={t('retirement.simulation.remove')}
+          confirmLabel={t('retirement.removal.confirm')}
           onConfirm={() => {
             remove(removalIndex);
             setRemovalIndex(undefined);

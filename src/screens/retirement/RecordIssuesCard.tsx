@@ -45,19 +45,18 @@ function describeDateWithout(period: ContributionPeriodView, input: RetirementIn
 
 export function RecordIssueNotice({ issue: { kind, period } }: { issue: Issue }) {
   const { t } = useTranslation();
-  const name = period.employerName;
   return kind === 'pending' ? (
     <Notice
       tone="warning"
       icon="warning"
-      title={t('retirement.issues.pendingTitle', { name })}
+      title={t('retirement.periods.pending')}
       message={describeIndicator(period.indicator ?? '')}
     />
   ) : (
     <Notice
       tone="warning"
       icon="event-busy"
-      title={t('retirement.issues.openTitle', { name })}
+      title={t('retirement.issues.openTitle')}
       message={t(`retirement.issues.${kind}`)}
     />
   );
@@ -81,6 +80,7 @@ export function RecordIssuesCard({ recordedPeriods, input }: RecordIssuesCardPro
     <Card title={t('retirement.issues.title')}>
       {issues.map((issue) => (
         <Column key={`${issue.kind}-${issue.period.id}`} gap="sm">
+          <AppText variant="bodyMedium">{issue.period.employerName}</AppText>
           <RecordIssueNotice issue={issue} />
           {issue.kind === 'pending' && (
             <AppText>{describeDateWithout(issue.period, input)}</AppText>

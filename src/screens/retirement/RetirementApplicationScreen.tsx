@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { HelpLineButton } from '../../components/HelpLineButton';
 import { MessageView } from '../../components/MessageView';
@@ -98,14 +98,13 @@ export function RetirementApplicationScreen({
     >
       <StaleDataNotice query={query} />
       <EligibilityNotices record={record} option={option} earliestOption={earliestOption} />
-      <Card title={t('retirement.application.service')}>
-        <ChoiceTiles
-          label={t('retirement.application.service')}
-          options={options.map(({ service }) => ({ value: service.code, label: service.name }))}
-          value={service.code}
-          onChange={setChosenCode}
-        />
-      </Card>
+      <Heading>{t('retirement.application.service')}</Heading>
+      <ChoiceTiles
+        label={t('retirement.application.service')}
+        options={options.map(({ service }) => ({ value: service.code, label: service.name }))}
+        value={service.code}
+        onChange={setChosenCode}
+      />
       {estimate && !record.isRetired && <EstimateCard estimate={estimate} today={record.today} />}
       {hasSimulation && (
         <Notice

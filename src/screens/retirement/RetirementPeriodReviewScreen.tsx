@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -24,6 +25,10 @@ import { PeriodVerdictCard } from './PeriodVerdictCard';
 
 export function RetirementPeriodReviewScreen({ route }: RouteProps<'RetirementPeriodReview'>) {
   const query = useListContributionPeriodsQuery();
+  const { refetch } = query;
+  // The server refuses a review of outdated periods, and the request form then returns here.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
   return query.currentData ? (
     <PeriodReviewForm
       serviceCode={route.params.serviceCode}

@@ -80,11 +80,9 @@ function Condition({ label, status, held, required, share }: ConditionProps) {
 
   return (
     <Column gap="xs" accessible role="group" aria-label={spokenText}>
-      <Row spreads>
-        <AppText>{label}</AppText>
-        <AppText variant="bodyBold" tone={isMet ? 'success' : undefined} style={styles.text}>
-          {status}
-        </AppText>
+      <Row spreads gap="xs">
+        <AppText variant="bodyMedium">{label}</AppText>
+        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
       </Row>
       {required !== null && (
         <View aria-hidden>
@@ -100,9 +98,11 @@ function Condition({ label, status, held, required, share }: ConditionProps) {
           />
         </View>
       )}
-      <Row spreads>
+      <Row spreads gap="xs">
+        <AppText variant="bodyBold" tone={isMet ? 'success' : undefined} style={styles.text}>
+          {status}
+        </AppText>
         <Caption style={styles.text}>{heldText}</Caption>
-        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
       </Row>
     </Column>
   );

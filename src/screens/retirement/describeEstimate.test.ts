@@ -21,6 +21,7 @@ it.each([
 
 it.each([
   ['2029-04-25', 'Faltam 2 anos e 3 meses'],
+  ['2029-01-08', 'Faltam 2 anos'],
   ['2027-01-11', 'Falta 1 dia'],
 ])('counts down to %s', (eligibleDate, expectedText) => {
   expect(describeCountdown('2027-01-10', eligibleDate)).toBe(expectedText);

@@ -1,6 +1,6 @@
 /** The pt-BR wording of rules and estimates. */
 import { formatDate } from '../../domain/dates';
-import { measureDateDistance } from '../../domain/retirement/calendar';
+import { measureRoundedDistance } from '../../domain/retirement/calendar';
 import type { RuleEstimate } from '../../domain/retirement/estimateRetirement';
 import type { RuleStep } from '../../domain/retirement/ruleStep';
 import { t } from '../../i18n';
@@ -36,42 +36,33 @@ export function describeRule({ step, exclusion }: RuleEstimate): string {
     : t('retirement.rules.transitionSentence', { cutoffDate, conditions });
 }
 
-/** "8 meses mais cedo". */
-function describeDateChange(previousDate: string, date: string): string {
-  if (date === previousDate) {
-    return t('retirement.simulation.sameDate');
-  }
-  return date < previousDate
-    ? t('retirement.simulation.earlier', {
-        duration: describeDuration(measureDateDistance(date, previousDate)),
-      })
-    : t('retirement.simulation.later', {
-        duration: describeDuration(measureDateDistance(previousDate, date)),
-      });
-}
-
 /** What simulated periods do to the earliest date. `recordedDate` is undefined if no rule applies. */
-export function describeSimulation(recordedDate: string | undefined, simulatedDate: string) {
-  const change = recordedDate
-    ? describeDateChange(recordedDate, simulatedDate)
-    : formatDate(simulatedDate);
+export function describeSimulation(
+  recordedDate: string | undefined,
+  simulatedDate: string,
+): { effect: string; dates?: string } {
+  if (recordedDate === undefined) {
+    return { effect: t('retirement.simulation.firstDate') };
+  }
+  if (recordedDate === simulatedDate) {
+    return { effect: t('retirement.simulation.sameDate') };
+  }
+  const duration = describeDuration(measureRoundedDistance(recordedDate, simulatedDate));
+  const direction = simulatedDate < recordedDate ? 'earlier' : 'later';
   return {
-    effect: t('retirement.simulation.effect', { change }),
-    dates:
-      recordedDate &&
-      t('retirement.simulation.dates', {
-        recordedDate: formatDate(recordedDate),
-        simulatedDate: formatDate(simulatedDate),
-      }),
+    effect: t(`retirement.simulation.${direction}`, { duration }),
+    dates: t('retirement.simulation.dates', {
+      recordedDate: formatDate(recordedDate),
+      simulatedDate: formatDate(simulatedDate),
+    }),
   };
 }
 
-/** "Faltam 2 anos e 3 meses". The days are left out unless less than a month remains. */
+/** "Faltam 2 anos e 3 meses". */
 export function describeCountdown(today: string, eligibleDate: string): string {
-  const { years, months, days } = measureDateDistance(today, eligibleDate);
-  const duration = { years, months, days: years + months > 0 ? 0 : days };
+  const duration = measureRoundedDistance(today, eligibleDate);
   return t('retirement.card.missing', {
-    count: years + months + duration.days,
+    count: duration.years + duration.months + duration.days,
     duration: describeDuration(duration),
   });
 }

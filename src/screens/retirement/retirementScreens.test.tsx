@@ -61,7 +61,7 @@ describe('calculator', () => {
   it('offers a retiree no application', async () => {
     await renderScreen('RetirementCalculator', { arrange: ({ api }) => makeRetiree(api.state) });
 
-    expect(await screen.findByText('Você já recebe aposentadoria')).toBeOnTheScreen();
+    expect(await screen.findByText('Você já se aposentou')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Pedir aposentadoria' })).toBeNull();
   });
 
@@ -128,7 +128,7 @@ describe('simulation', () => {
     await simulatePeriod(user, '01/03/2015', '10/03/2015');
 
     await pressButton(user, 'Remover Período simulado');
-    await pressButton(user, /^Remover$/);
+    await pressButton(user, 'Sim, remover');
 
     expect(await screen.findByText('Total: 14 anos')).toBeOnTheScreen();
   });
@@ -204,6 +204,18 @@ describe('application', () => {
     await pressButton(user, 'Continuar');
 
     expect(await screen.findByText('Já trabalhou no campo?')).toBeOnTheScreen();
+  });
+
+  it('shows a changed record on return from the request form', async () => {
+    const { api, user } = await renderScreen('RetirementPeriodReview', reviewOptions);
+    await user.press(await screen.findByRole('radio', { name: 'Está certo' }));
+    await pressButton(user, 'Continuar');
+    await screen.findByText('Já trabalhou no campo?');
+    api.state.contributionPeriods.push(buildContributionPeriod({ employerName: 'Hotel Real' }));
+
+    await pressButton(user, 'Voltar');
+
+    expect(await screen.findByText('Hotel Real')).toBeOnTheScreen();
   });
 
   it('restores the review from its draft', async () => {
