@@ -78,6 +78,7 @@ async def test_rolled_back_notification_is_not_delivered(ready_socket, user):
     with suppress(ValueError):
         async with database.begin() as session:
             await add_notification(session, user, protocol="1")
+            await session.flush()
             raise ValueError("Rolls the transaction back")
     await commit_notification(user, protocol="2")
 
@@ -88,6 +89,7 @@ async def test_notification_of_a_rolled_back_savepoint_is_not_delivered(ready_so
     async with database.begin() as session:
         savepoint = await session.begin_nested()
         await add_notification(session, user, protocol="1")
+        await session.flush()
         await savepoint.rollback()
         await add_notification(session, user, protocol="2")
 

@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import create_async_engine
 
 from amparo.database import CONNECT_TIMEOUT_SECONDS, database
 from amparo.logs import log_exception
-from amparo.notifications.publication import CHANNEL
 from amparo.notifications.schemas import LiveNotification, LiveSignal, Publication
+from amparo.notifications.service import CHANNEL
 from amparo.notifications.subscribers import registry
 from amparo.sessions.service import find_live_session_ids
 from amparo.settings import get_settings

@@ -2,12 +2,15 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import text
+from sqlalchemy.event import listens_for
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from amparo.clock import get_current_time
 from amparo.jobs.service import enqueue_job
 from amparo.notifications.models import Notification, NotificationKind
-from amparo.notifications.publication import publish_on_commit
+from amparo.notifications.schemas import InboxEntry, Publication
 from amparo.requests.models import (
     ContactPreference,
     EventAuthor,
@@ -16,11 +19,30 @@ from amparo.requests.models import (
     ServiceRequest,
 )
 
+CHANNEL = "notifications"
+NOTIFY_ALL = text(
+    f"SELECT pg_notify('{CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+)
+
 ALWAYS_MAILED_STATUSES = {
     RequestStatus.PENDING_REQUIREMENT,
     RequestStatus.APPROVED,
     RequestStatus.DENIED,
 }
+
+
+@listens_for(Session, "after_flush")
+def publish_new_notifications(session: Session, _flush_context: object) -> None:
+    """NOTIFY a flush's notifications in one statement. PostgreSQL delivers them on commit."""
+    payloads = [
+        Publication(
+            person_id=row.person_id, notification=InboxEntry.model_validate(row)
+        ).model_dump_json()
+        for row in session.new
+        if isinstance(row, Notification)
+    ]
+    if payloads:
+        session.connection().execute(NOTIFY_ALL, {"payloads": payloads})
 
 
 def is_always_mailed(kind: NotificationKind, status: RequestStatus | None) -> bool:
@@ -39,7 +61,7 @@ async def notify_person(
     status: RequestStatus | None = None,
     prefers_mail: bool = False,
 ) -> None:
-    """Record a notification. It runs no query: its rows are written by the next flush."""
+    """Record a notification. It runs no query: the next flush writes and publishes it."""
     notification = Notification(
         id=uuid4(),
         person_id=person_id,
@@ -51,7 +73,6 @@ async def notify_person(
         read_at=None,
     )
     session.add(notification)
-    publish_on_commit(session, notification)
     if prefers_mail or is_always_mailed(kind, status):
         enqueue_job(session, "send_notification_mail", notification_id=str(notification.id))
 

@@ -9,7 +9,12 @@ from amparo.appointments.service import release_future_booking
 from amparo.profile.bank_accounts import apply_bank_account_change
 from amparo.requests.models import EventAuthor, EventKind, ServiceRequest
 from amparo.requests.operator_schemas import DeadlineExtension, StatusMove
-from amparo.requests.transitions import add_request_event, lock_request, move_request
+from amparo.requests.transitions import (
+    add_request_event,
+    lock_request,
+    move_request,
+    stage_request_event,
+)
 
 EXTENSION_BATCH_SIZE = 500
 
@@ -56,12 +61,13 @@ async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtensio
     while requests := (await session.scalars(next_batch)).all():
         for request in requests:
             request.requirement_due_date = extension.new_due_date
-            await add_request_event(
+            await stage_request_event(
                 session,
                 request=request,
                 kind=EventKind.DEADLINE_EXTENDED,
                 author=EventAuthor.OPERATOR,
                 message=extension.message,
             )
+        await session.flush()
         extended_count += len(requests)
     return extended_count

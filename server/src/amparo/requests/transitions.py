@@ -53,7 +53,7 @@ async def lock_request(
     return request
 
 
-async def add_request_event(
+async def stage_request_event(
     session: AsyncSession,
     *,
     request: ServiceRequest,
@@ -61,6 +61,7 @@ async def add_request_event(
     author: EventAuthor,
     message: str | None = None,
 ) -> RequestEvent:
+    """Add an event without flushing, so that a bulk action writes its rows in batches."""
     request.updated_at = get_current_time()
     event = RequestEvent(
         request_id=request.id,
@@ -71,8 +72,22 @@ async def add_request_event(
         at=request.updated_at,
     )
     session.add(event)
-    await session.flush()
     await notify_request_event(session, request=request, event=event)
+    return event
+
+
+async def add_request_event(
+    session: AsyncSession,
+    *,
+    request: ServiceRequest,
+    kind: EventKind,
+    author: EventAuthor,
+    message: str | None = None,
+) -> RequestEvent:
+    event = await stage_request_event(
+        session, request=request, kind=kind, author=author, message=message
+    )
+    await session.flush()
     return event
 
 
