@@ -47,13 +47,16 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: 'Entrar' })).toBeDisabled();
   });
 
-  it('opens with the reason after an idle timeout', async () => {
-    const { store } = await renderScreen('Help');
+  it.each(['Home', 'Help'] as const)(
+    'opens with the reason after an idle timeout on %s',
+    async (name) => {
+      const { store } = await renderScreen(name);
 
-    await act(async () => store.dispatch(sessionEnded('idle')));
+      await act(async () => store.dispatch(sessionEnded('idle')));
 
-    expect(await screen.findByText(/após 15 minutos sem uso/)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(/após 15 minutos sem uso/)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('password reset', () => {

@@ -50,7 +50,6 @@ export function IdentityStep({ form, mutation, onSubmit }: IdentityStepProps) {
           name="birthDate"
           label={t('access.identity.birthDate')}
           icon="cake"
-          autoComplete="birthdate-full"
           nextName="motherName"
         />
         <TextField
