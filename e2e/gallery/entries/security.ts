@@ -43,7 +43,7 @@ export const securityEntries: GalleryEntry[] = [
       state.otherDevices = state.otherDevices.map((device) => ({ ...device, name: LONG_NAME }));
     },
     act: (page) => pressButton(page, /^Desconectar/),
-    expectedText: 'Desconectar este aparelho?',
+    expectedText: 'Tirar este aparelho da sua conta?',
   },
   {
     name: 'security-password-invalid',

@@ -3,13 +3,14 @@ import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } fro
 import type { Cipher } from '../cipher';
 
 const TAG_BYTE_COUNT = 16;
+/** The default nonce has 12 bytes, which fill 16 base64 characters exactly. */
+const NONCE_BASE64_LENGTH = 16;
 
 /** Uses the engine's built-ins, because Expo's TextDecoder is written in JavaScript. */
 function decodeBase64Utf8(base64: string): string {
   return decodeURIComponent(escape(atob(base64)));
 }
 
-/** A ciphertext is `<nonce>.<data and tag>` in base64: Android's `fromCombined` takes no string. */
 export function createCipher(): Cipher {
   return {
     generateKey: async () => (await AESEncryptionKey.generate()).encoded('hex'),
@@ -18,11 +19,12 @@ export function createCipher(): Cipher {
         new TextEncoder().encode(plaintext),
         await AESEncryptionKey.import(key, 'hex'),
       );
-      const nonce = await sealedData.iv('base64');
-      return `${nonce}.${await sealedData.ciphertext({ includeTag: true, encoding: 'base64' })}`;
+      return sealedData.combined('base64');
     },
     decrypt: async (ciphertext, key) => {
-      const [nonce = '', data = ''] = ciphertext.split('.');
+      // Not `fromCombined`, which takes no base64 string on Android.
+      const nonce = ciphertext.slice(0, NONCE_BASE64_LENGTH);
+      const data = ciphertext.slice(NONCE_BASE64_LENGTH);
       const plaintext = await aesDecryptAsync(
         AESSealedData.fromParts(nonce, data, TAG_BYTE_COUNT),
         await AESEncryptionKey.import(key, 'hex'),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/ToastHost';
 import { Touchable } from '../../components/Touchable';
@@ -12,7 +13,7 @@ import { useAdapters } from '../../platform/environment';
 import { disableBiometrics } from '../../services/session/biometricUnlock';
 import { selectIsBiometricsEnabled } from '../../store/biometricsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { size } from '../../theme';
+import { createStyles, size } from '../../theme';
 
 /** Checks again on resume, because the user may have enrolled in the phone's settings. */
 function useBiometricAvailability(): BiometricAvailability {
@@ -28,6 +29,7 @@ function useBiometricAvailability(): BiometricAvailability {
 }
 
 export function BiometricsRow() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -59,16 +61,22 @@ export function BiometricsRow() {
       aria-label={rowProps.title}
       onPress={toggleBiometrics}
     >
-      <ListRow
-        {...rowProps}
-        trailing={
-          <Icon
-            name={isEnabled ? 'toggle-on' : 'toggle-off'}
-            size={size.button}
-            color={isEnabled ? 'primary' : 'inputBorder'}
-          />
-        }
-      />
+      <Row wraps gap="xs" style={styles.row}>
+        <Column fills style={styles.label}>
+          <ListRow {...rowProps} />
+        </Column>
+        <Icon
+          name={isEnabled ? 'toggle-on' : 'toggle-off'}
+          size={size.button}
+          color={isEnabled ? 'primary' : 'inputBorder'}
+        />
+      </Row>
     </Touchable>
   );
 }
+
+// On a narrow screen the toggle moves below the label, so that large text breaks no word.
+const useStyles = createStyles(() => ({
+  row: { justifyContent: 'flex-end' },
+  label: { minWidth: 220 },
+}));

@@ -42,7 +42,7 @@ export function unlockWithBiometrics(): AppThunk<Promise<UnlockResult>> {
       await dispatch(deleteDeviceSecret());
       return 'revoked';
     }
-    await dispatch(openSession({ userId: owner.userId, token: exchange?.data?.token }));
+    await dispatch(openSession(exchange?.data ?? { userId: owner.userId, token: undefined }));
     return 'verified';
   };
 }

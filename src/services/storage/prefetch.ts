@@ -2,6 +2,7 @@
 import type { AppThunk } from '../../store/createStore';
 import { declarationsApi } from '../api/declarations';
 import { api, type RequestSummary } from '../api/generated';
+import { notificationsApi } from '../api/notifications';
 import { requestsApi } from '../api/requests';
 import { cacheEntryMarkedStale } from './staleEntriesMiddleware';
 
@@ -53,6 +54,9 @@ export function prefetchOfflineData(signal: AbortSignal): AppThunk<Promise<void>
 
     await prefetchQuery(
       declarationsApi.endpoints.listDeclarationPages.initiate(undefined, PERSONAL_DATA),
+    );
+    await prefetchQuery(
+      notificationsApi.endpoints.listInboxPages.initiate(undefined, PERSONAL_DATA),
     );
     await prefetchQuery(endpoints.listBranches.initiate(undefined, REFERENCE_DATA));
   };

@@ -1,3 +1,0 @@
-from amparo.jobs.service import JobHandler
-
-JOB_HANDLERS: dict[str, JobHandler] = {}
