@@ -25,7 +25,7 @@ export function FilterChips<Value extends string>({
   // Keeps the selected chip in view, with the edge of the one before it.
   useEffect(() => {
     if (selectedOffset === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * spacing.xl) });
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - spacing.xxl) });
   }, [selectedOffset]);
 
   return (

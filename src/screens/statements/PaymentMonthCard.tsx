@@ -6,7 +6,6 @@ import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/layout';
-import { ValueRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { formatMoney } from '../../domain/money';
 import type { Deduction, MonthlyPayment } from '../../domain/statements/payments';
@@ -14,9 +13,11 @@ import { formatMonth } from '../../domain/statements/references';
 import { capitalizeText } from '../../domain/text';
 import { describeCreditor } from '../../services/describeStatement';
 import { createStyles, radius, spacing } from '../../theme';
+import { AmountRow } from './AmountRow';
 
 /** The limit of the request form's "deduction" field. */
 const MAX_ANSWER_LENGTH = 200;
+const MIN_NOTE_WIDTH = 140;
 
 interface PaymentMonthCardProps {
   payment: MonthlyPayment;
@@ -38,13 +39,13 @@ export function PaymentMonthCard({ payment, onShare }: PaymentMonthCardProps) {
         />
       </Row>
       {payment.credits.map(({ id, description, amount }) => (
-        <ValueRow key={id} label={description} value={formatMoney(amount)} />
+        <AmountRow key={id} label={description} amount={amount} />
       ))}
       {payment.deductions.map((deduction) => (
         <DeductionRow key={deduction.id} deduction={deduction} />
       ))}
       <Divider />
-      <ValueRow label={t('statements.payments.net')} value={formatMoney(payment.netAmount)} />
+      <AmountRow variant="total" label={t('statements.payments.net')} amount={payment.netAmount} />
     </Card>
   );
 }
@@ -85,12 +86,7 @@ function DeductionRow({ deduction }: { deduction: Deduction }) {
 
   return (
     <Column gap="xs">
-      <Row spreads accessible>
-        <AppText style={styles.text}>{description}</AppText>
-        <AppText variant="bodyBold" color="error">
-          {formatMoney(`-${amount}`)}
-        </AppText>
-      </Row>
+      <AmountRow variant="deduction" label={description} amount={amount} />
       {meta.isNew ? (
         <>
           <Caption>{creditor}</Caption>
@@ -105,8 +101,15 @@ function DeductionRow({ deduction }: { deduction: Deduction }) {
           </Row>
         </>
       ) : (
-        <Row spreads style={styles.knownDeduction}>
-          <Caption style={styles.note}>{creditor}</Caption>
+        <Row spreads>
+          <Column gap="none" style={styles.note}>
+            <Caption>{meta.creditor}</Caption>
+            {meta.contract !== null && (
+              <Caption>
+                {capitalizeText(t('statements.contract', { contract: meta.contract }))}
+              </Caption>
+            )}
+          </Column>
           {disputeButton}
         </Row>
       )}
@@ -118,14 +121,13 @@ const useStyles = createStyles(({ tones }) => ({
   titleRow: { marginVertical: -spacing.sm, marginRight: -spacing.md },
   title: { flex: 1 },
   text: { flexShrink: 1 },
-  note: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NOTE_WIDTH },
   newDeduction: {
     marginTop: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     backgroundColor: tones.warning.fill,
   },
-  knownDeduction: { marginVertical: -spacing.xs },
   disputeButton: { justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 }));

@@ -4,18 +4,24 @@ import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/layout';
 
+/** A longer figure would not fit a narrow screen with large text. */
+const MAX_DISPLAY_LENGTH = 12;
+
 interface SummaryCardProps extends PropsWithChildren {
   label: string;
   figure: string;
-  onPress?: () => void;
 }
 
-export function SummaryCard({ label, figure, onPress, children }: SummaryCardProps) {
+export function SummaryCard({ label, figure, children }: SummaryCardProps) {
   return (
-    <Card onPress={onPress}>
+    <Card>
       <Column gap="xs">
         <Caption>{label}</Caption>
-        <AppText variant="display" color="heading" isSizeCapped>
+        <AppText
+          variant={figure.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
+          color="heading"
+          isSizeCapped
+        >
           {figure}
         </AppText>
       </Column>

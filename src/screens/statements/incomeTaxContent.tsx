@@ -1,13 +1,12 @@
 import { Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/layout';
-import { ValueRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { formatMoney } from '../../domain/money';
 import { groupIncomeTaxEntries, type IncomeTaxSection } from '../../domain/statements/incomeTax';
 import { t } from '../../i18n';
 import type { BenefitRecord, StatementEntry } from '../../services/api/generated';
 import { buildIncomeTaxPdf } from '../../services/pdf/incomeTaxPdf';
+import { AmountRow } from './AmountRow';
 import type { StatementContent } from './statementContent';
 
 interface IncomeTax {
@@ -37,10 +36,10 @@ function SectionCard({ section: { group, entries, total } }: { section: IncomeTa
     <Card title={t(`statements.incomeTax.groups.${group}`)}>
       {entries.length === 0 && <Caption>{t('statements.incomeTax.noLines')}</Caption>}
       {entries.map(({ id, description, amount }) => (
-        <ValueRow key={id} label={description} value={formatMoney(amount)} />
+        <AmountRow key={id} label={description} amount={amount} />
       ))}
       <Divider />
-      <ValueRow label={t('statements.incomeTax.total')} value={formatMoney(total)} />
+      <AmountRow variant="total" label={t('statements.incomeTax.total')} amount={total} />
     </Card>
   );
 }

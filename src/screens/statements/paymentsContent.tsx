@@ -1,10 +1,10 @@
-import { ValueRow } from '../../components/ListRow';
 import { Column, Divider } from '../../components/layout';
 import { formatMoney } from '../../domain/money';
 import { computePaymentTotals, groupPaymentsByMonth } from '../../domain/statements/payments';
 import { t } from '../../i18n';
 import type { BenefitRecord, ReferenceRange, StatementEntry } from '../../services/api/generated';
 import { buildPaymentsPdf } from '../../services/pdf/paymentsPdf';
+import { AmountRow } from './AmountRow';
 import { PaymentChart } from './PaymentChart';
 import { PaymentMonthCard } from './PaymentMonthCard';
 import type { PdfBuilder, StatementContent } from './statementContent';
@@ -38,13 +38,11 @@ export function buildPaymentsContent(
         {range.first !== range.last && <PaymentChart range={range} payments={payments} />}
         <Divider />
         <Column gap="xs">
-          <ValueRow
-            label={t('statements.payments.beforeDeductions')}
-            value={formatMoney(creditTotal)}
-          />
-          <ValueRow
+          <AmountRow label={t('statements.payments.beforeDeductions')} amount={creditTotal} />
+          <AmountRow
             label={t('statements.payments.deductions')}
-            value={formatMoney(`-${deductionTotal}`)}
+            variant="deduction"
+            amount={deductionTotal}
           />
         </Column>
       </SummaryCard>
