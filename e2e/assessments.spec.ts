@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import type { AppointmentView, BranchView, SlotView } from '../src/services/api/generated';
+import { type Account, type ApiClient, createRequest, expect, signIn, test } from './support';
+import { createBranch, grantLocation, PARINTINS, publishSlots, SANTAREM } from './support/branches';
+
+const SLOT_UNAVAILABLE = 'Este horário não está mais disponível';
+
+async function chooseFirstSlot(page: Page, account: Account, branch: BranchView): Promise<void> {
+  await grantLocation(page, branch);
+  await signIn(page, account);
+  await page.goto('/assessments/booking');
+  await page.getByRole('button', { name: branch.name }).click();
+  await page.getByRole('radio', { name: '8h00' }).click();
+}
+
+async function confirmSlot(page: Page): Promise<number> {
+  const responsePromise = page.waitForResponse(
+    (response) =>
+      response.url().includes('/appointments') && response.request().method() === 'POST',
+  );
+  await page.getByRole('button', { name: /^Confirmar/ }).click();
+  return (await responsePromise).status();
+}
+
+/** Books 08:00 at a new branch that is one hour behind the phone. */
+async function arrangeBooking(operatorApi: ApiClient, userApi: ApiClient) {
+  const branch = await createBranch(operatorApi, PARINTINS);
+  await publishSlots(operatorApi, branch);
+  const request = await createRequest(userApi);
+  const [slot] = await userApi.get<SlotView[]>(`/slots?branchId=${branch.id}`);
+  return userApi.post<AppointmentView>('/appointments', {
+    requestId: request.id,
+    slotId: slot?.id,
+  });
+}
+
+test('acceptance check 9: of two users who book one slot at once, one is told that it is gone', async ({
+  page,
+  openSecondPage,
+  createAccount,
+  createUserApi,
+  operatorApi,
+}) => {
+  test.slow();
+  const branch = await createBranch(operatorApi, SANTAREM);
+  await publishSlots(operatorApi, branch);
+  const secondPage = await openSecondPage();
+  for (const userPage of [page, secondPage]) {
+    const account = await createAccount();
+    await createRequest(await createUserApi(account));
+    await chooseFirstSlot(userPage, account, branch);
+  }
+
+  const statuses = await Promise.all([confirmSlot(page), confirmSlot(secondPage)]);
+
+  expect([...statuses].sort()).toEqual([201, 409]);
+  const [winner, loser] = statuses[0] === 201 ? [page, secondPage] : [secondPage, page];
+  await expect(winner.getByRole('dialog', { name: 'Perícia marcada' })).toBeVisible();
+  await expect(loser.getByText(SLOT_UNAVAILABLE)).toBeVisible();
+  await expect(loser.getByRole('radio', { name: '8h00' })).toBeHidden();
+  await expect(loser.getByRole('radio', { name: '9h00' })).toBeVisible();
+});
+
+test('Home shows the next assessment in the time of its branch', async ({
+  page,
+  createAccount,
+  createUserApi,
+  operatorApi,
+}) => {
+  const account = await createAccount();
+  await arrangeBooking(operatorApi, await createUserApi(account));
+
+  await signIn(page, account);
+
+  await expect(page.getByText('8h00 · Parintins')).toBeVisible();
+});
+
+test('a booking is rescheduled and then cancelled', async ({
+  page,
+  createAccount,
+  createUserApi,
+  operatorApi,
+}) => {
+  const account = await createAccount();
+  const appointment = await arrangeBooking(operatorApi, await createUserApi(account));
+  await signIn(page, account);
+  await page.goto(`/assessments/${appointment.id}`);
+
+  await page.getByRole('button', { name: 'Remarcar' }).click();
+  await page.getByRole('radio', { name: '9h00' }).click();
+  await confirmSlot(page);
+  await expect(page.getByRole('dialog', { name: 'Perícia remarcada' })).toContainText('às 9h00');
+  await page.getByRole('button', { name: 'Ver o que levar' }).click();
+  await page.getByRole('button', { name: 'Cancelar perícia' }).click();
+  await page.getByRole('button', { name: 'Sim, cancelar' }).click();
+
+  await expect(page.getByText('Você cancelou esta perícia')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Marcar nova perícia' })).toBeVisible();
+});
+
+test("Request Detail shows an operator's cancellation and offers a new booking", async ({
+  page,
+  createAccount,
+  createUserApi,
+  operatorApi,
+}) => {
+  const account = await createAccount();
+  const appointment = await arrangeBooking(operatorApi, await createUserApi(account));
+  await signIn(page, account);
+  await operatorApi.post(`/operator/appointments/${appointment.id}/cancel`, {
+    message: 'O perito está de licença.',
+  });
+
+  await page.goto(`/requests/${appointment.requestId}`);
+
+  await expect(page.getByText('Motivo: O perito está de licença.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Marcar nova perícia' })).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { findNearby, formatDistance, measureDistanceKm } from './distance';
+
+/** One degree of latitude is 111.2 km. */
+function buildPlace(lat: number, state = 'MG') {
+  return { lat, lng: 0, state };
+}
+
+const ORIGIN = { lat: 0, lng: 0 };
+
+it('measures São Paulo to Rio de Janeiro', () => {
+  const distanceKm = measureDistanceKm(
+    { lat: -23.5505, lng: -46.6333 },
+    { lat: -22.9068, lng: -43.1729 },
+  );
+
+  expect(distanceKm).toBeCloseTo(360.7, 0);
+});
+
+it('lists the places within 100 km of any state, nearest first', () => {
+  const places = [buildPlace(0.89), buildPlace(0.91), buildPlace(0.1, 'SP')];
+
+  const nearby = findNearby(places, { ...ORIGIN, state: 'MG' });
+
+  expect(nearby.places.map(({ lat }) => lat)).toEqual([0.1, 0.89]);
+  expect(nearby.fallbackState).toBeUndefined();
+});
+
+it("falls back to the nearest 5 of the origin's state", () => {
+  const places = [buildPlace(1, 'SP'), ...[7, 6, 5, 4, 3, 2].map((lat) => buildPlace(lat))];
+
+  const nearby = findNearby(places, { ...ORIGIN, state: 'MG' });
+
+  expect(nearby.places.map(({ lat }) => lat)).toEqual([2, 3, 4, 5, 6]);
+});
+
+it.each([undefined, 'RR'])("uses the nearest place's state when the origin's is %s", (state) => {
+  const places = [buildPlace(2), buildPlace(1, 'SP')];
+
+  expect(findNearby(places, { ...ORIGIN, state }).fallbackState).toBe('SP');
+});
+
+it.each([
+  [0, '0,1 km'],
+  [1.24, '1,2 km'],
+  [9.96, '10 km'],
+  [1234.5, '1.235 km'],
+])('formats %d as %s', (distanceKm, expected) => {
+  expect(formatDistance(distanceKm)).toBe(expected);
+});

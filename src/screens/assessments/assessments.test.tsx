@@ -1,0 +1,160 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
+import { buildRequest } from '../../../dev/memoryApi/requests';
+import { renderScreen, setIsOnline } from '../../test/renderScreen';
+
+const MANAUS_SLOT = {
+  ...buildSlot(0, '08:00'),
+  start: '2099-01-20T12:00:00Z',
+  localDate: '2099-01-20',
+};
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+async function renderTimeChoice() {
+  const context = await renderScreen('AssessmentBooking', {
+    arrange: ({ adapters }) => {
+      adapters.location.permission = 'granted';
+    },
+  });
+  await context.user.press(await findButton(/Agência Centro/));
+  await context.user.press(await screen.findByRole('radio', { name: '9h20' }));
+  return context;
+}
+
+function renderAppointment(options: Parameters<typeof addAppointment>[1] = {}) {
+  return renderScreen('AssessmentDetail', {
+    params: { appointmentId: 'appointment' },
+    arrange: ({ api }) => addAppointment(api.state, { id: 'appointment', ...options }),
+  });
+}
+
+describe('booking', () => {
+  it('books the chosen time', async () => {
+    const { api, user } = await renderTimeChoice();
+
+    await user.press(await findButton(/^Confirmar .* às 9h20$/));
+
+    expect(await screen.findByText('Perícia marcada')).toBeOnTheScreen();
+    expect(api.state.appointments).toMatchObject([{ localTime: '09:20:00', status: 'booked' }]);
+  });
+
+  it('refreshes the times when the slot was taken meanwhile', async () => {
+    const { api, user } = await renderTimeChoice();
+    api.state.slots = api.state.slots.filter(({ localTime }) => localTime !== '09:20:00');
+
+    await user.press(await findButton(/^Confirmar/));
+
+    expect(await screen.findByText(/^Este horário não está mais disponível/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: '9h20' })).toBeNull());
+  });
+
+  it('keeps the chosen time for a retry after a server failure', async () => {
+    const { api, user } = await renderTimeChoice();
+    api.setFault({ method: 'POST', status: 500 });
+    await user.press(await findButton(/^Confirmar/));
+    const retryButton = await findButton('Tentar de novo');
+    api.setFault(undefined);
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText('Perícia marcada')).toBeOnTheScreen();
+  });
+
+  it('disables the confirmation offline', async () => {
+    await renderTimeChoice();
+
+    await setIsOnline(false);
+
+    expect(await findButton(/^Confirmar/)).toBeDisabled();
+  });
+
+  it('asks for the request when two need an assessment', async () => {
+    await renderScreen('AssessmentBooking', {
+      arrange: ({ api }) => api.state.requests.push(buildRequest({ requiresAssessment: true })),
+    });
+
+    expect(await screen.findByText('Para qual pedido é a perícia?')).toBeOnTheScreen();
+  });
+
+  it('points to the services when no request needs an assessment', async () => {
+    await renderScreen('AssessmentBooking', {
+      arrange: ({ api }) => {
+        api.state.requests = [];
+      },
+    });
+
+    expect(await findButton('Ver os serviços')).toBeOnTheScreen();
+  });
+});
+
+describe('a booking', () => {
+  it("gives the deadline for changes on the branch's clock", async () => {
+    await renderAppointment({ slot: MANAUS_SLOT });
+
+    expect(await screen.findByText(/cancelar até 19 de janeiro, às 8h00/)).toBeOnTheScreen();
+  });
+
+  it('goes to the calendar at its instant', async () => {
+    const { adapters, user } = await renderAppointment({ slot: MANAUS_SLOT });
+
+    await user.press(await findButton('Adicionar ao calendário'));
+
+    expect(adapters.calendar.events).toMatchObject([{ start: new Date('2099-01-20T12:00:00Z') }]);
+  });
+
+  it("is shared as a receipt with the branch's time", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { user } = await renderAppointment({ slot: MANAUS_SLOT });
+
+    await user.press(await findButton('Compartilhar comprovante'));
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining('Quando: Terça-feira, 20 de janeiro de 2099, às 8h00'),
+    });
+  });
+
+  it('is cancelled after a confirmation', async () => {
+    const { user } = await renderAppointment();
+    await user.press(await findButton('Cancelar perícia'));
+
+    await user.press(await findButton('Sim, cancelar'));
+
+    expect(await screen.findByText('Você cancelou esta perícia')).toBeOnTheScreen();
+  });
+
+  it('is rescheduled at its own branch without asking for the location', async () => {
+    const { api, user } = await renderAppointment();
+    await user.press(await findButton('Remarcar'));
+    await user.press(await screen.findByRole('radio', { name: '14h00' }));
+
+    await user.press(await findButton(/^Confirmar/));
+
+    expect(await screen.findByText('Perícia remarcada')).toBeOnTheScreen();
+    expect(api.state.appointments).toMatchObject([{ localTime: '14:00:00' }]);
+  });
+
+  it('offers the help line in place of changes in its last 24 hours', async () => {
+    await renderAppointment({ start: new Date(Date.now() + 23 * 3_600_000).toISOString() });
+
+    expect(await findButton('Dúvidas? Ligue 135')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remarcar' })).toBeNull();
+  });
+
+  it('offers a new booking when it was missed', async () => {
+    await renderAppointment({ slot: buildSlot(-2, '08:00'), status: 'missed' });
+
+    expect(await findButton('Marcar nova perícia')).toBeOnTheScreen();
+  });
+
+  it('says that the agency moved it, and why', async () => {
+    await renderAppointment({ changedBy: 'operator', changeMessage: 'Obra no prédio.' });
+
+    expect(await screen.findByText('A agência remarcou sua perícia')).toBeOnTheScreen();
+    expect(screen.getByText('Motivo: Obra no prédio.')).toBeOnTheScreen();
+  });
+});
