@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
-import { radius, useTheme } from '../theme';
+import { radius, type Tone, useTheme } from '../theme';
 
-const BAR_HEIGHT = 10;
+export const BAR_HEIGHT = 10;
 
 /** Decorative: the text beside it states the figures. `fraction` is from 0 to 1. */
-export function ProgressBar({ fraction }: { fraction: number }) {
-  const { colors } = useTheme();
+export function ProgressBar({ fraction, tone }: { fraction: number; tone?: Tone }) {
+  const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
       <Bar
@@ -17,7 +17,7 @@ export function ProgressBar({ fraction }: { fraction: number }) {
         height={BAR_HEIGHT}
         borderWidth={0}
         borderRadius={radius.pill}
-        color={colors.primary}
+        color={tone ? tones[tone].border : colors.primary}
         unfilledColor={colors.tint}
       />
     </View>

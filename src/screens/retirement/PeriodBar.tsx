@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { AppText, Caption } from '../../components/AppText';
 import { Column, Row } from '../../components/layout';
+import { BAR_HEIGHT } from '../../components/ProgressBar';
 import { formatDate } from '../../domain/dates';
 import type { Period } from '../../domain/retirement/contributionTime';
 import { splitTimeAxis, type TimeAxis } from '../../domain/retirement/timeAxis';
 import { createStyles, radius, type Tone, useTheme } from '../../theme';
 import { describePeriodDates } from './describePeriod';
-import { BAR_HEIGHT } from './RuleConditions';
 
 const MONTH_PATTERN = 'MM/yyyy';
 

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Bar } from 'react-native-progress';
 
 import { AppText, Caption } from '../../components/AppText';
 import { Column, Row } from '../../components/layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { type Duration, isZeroDuration } from '../../domain/retirement/calendar';
 import type { RuleEstimate } from '../../domain/retirement/estimateRetirement';
-import { createStyles, radius, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import { describeMinimumAge } from './describeEstimate';
 import { describeDuration, describeMissingTime } from './describePeriod';
-
-export const BAR_HEIGHT = 10;
 
 /** What the person holds and still lacks for each condition of a rule. */
 export function RuleConditions({ estimate }: { estimate: RuleEstimate }) {
@@ -72,8 +69,7 @@ interface ConditionProps {
 function Condition({ label, status, held, required, share }: ConditionProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
-  const isMet = share === 1;
+  const tone = share === 1 ? 'success' : undefined;
   const heldText = t('retirement.conditions.held', { amount: held });
   const requiredText = required && t('retirement.conditions.required', { amount: required });
   const spokenText = [`${label}: ${status}`, heldText, requiredText].filter(Boolean).join('. ');
@@ -84,22 +80,9 @@ function Condition({ label, status, held, required, share }: ConditionProps) {
         <AppText variant="bodyMedium">{label}</AppText>
         {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
       </Row>
-      {required !== null && (
-        <View aria-hidden>
-          <Bar
-            animated={false}
-            progress={share}
-            width={null}
-            height={BAR_HEIGHT}
-            borderWidth={0}
-            borderRadius={radius.pill}
-            color={isMet ? tones.success.border : colors.primary}
-            unfilledColor={colors.tint}
-          />
-        </View>
-      )}
+      {required !== null && <ProgressBar fraction={share} tone={tone} />}
       <Row spreads gap="xs">
-        <AppText variant="bodyBold" tone={isMet ? 'success' : undefined} style={styles.text}>
+        <AppText variant="bodyBold" tone={tone} style={styles.text}>
           {status}
         </AppText>
         <Caption style={styles.text}>{heldText}</Caption>
