@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
@@ -124,7 +125,7 @@ function AddressForm({ currentAddress }: { currentAddress: Address | null }) {
           name="address.city"
           label={t('profile.address.city')}
           icon="location-city"
-          autoComplete="postal-address-locality"
+          autoComplete={Platform.select({ android: 'postal-address-locality' })}
           autoCapitalize="words"
         />
         <SelectField
