@@ -34,7 +34,7 @@ export function pickPhotos(source: PhotoSource, maxCount: number): Promise<PickR
 }
 
 export async function takePendingPhotos(): Promise<string[]> {
-  const result = await ImagePicker.getPendingResultAsync();
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
   return result && 'assets' in result ? getAssetUris(result) : [];
 }
 

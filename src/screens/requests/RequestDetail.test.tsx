@@ -114,15 +114,15 @@ describe('detail', () => {
 
 describe('documents', () => {
   async function renderWithNewPhoto(request: RequestDetail) {
-    const { user } = await renderRequest(request, 'SendDocuments');
+    const { api, user } = await renderRequest(request, 'SendDocuments');
     await user.press(await screen.findByText('Adicionar'));
     await user.press(screen.getByText('Tirar foto'));
     await screen.findByLabelText(/^Remover/);
-    return user;
+    return { api, user };
   }
 
   it('asks which photo a sixth one replaces', async () => {
-    const user = await renderWithNewPhoto(buildFullRequest());
+    const { user } = await renderWithNewPhoto(buildFullRequest());
 
     await user.press(screen.getByText('Confirmar envio'));
 
@@ -132,7 +132,7 @@ describe('documents', () => {
   it('replaces the chosen photo', async () => {
     const request = buildFullRequest();
     const replacedPhoto = request.photos[1];
-    const user = await renderWithNewPhoto(request);
+    const { user } = await renderWithNewPhoto(request);
     await user.press(screen.getByLabelText('Substituir Laudo, foto 2'));
 
     await user.press(screen.getByText('Confirmar envio'));
@@ -140,6 +140,20 @@ describe('documents', () => {
     await screen.findByText('Estamos analisando seu pedido');
     expect(request.photos).toHaveLength(5);
     expect(request.photos).not.toContain(replacedPhoto);
+  });
+
+  it('sends again after a refusal that names no field of the form', async () => {
+    const { api, user } = await renderWithNewPhoto(buildPendingRequest());
+    const fieldErrors = [{ field: 'uploadIds.0', code: 'invalid' as const, message: '' }];
+    const problem = { code: 'upload_unavailable' as const, fieldErrors };
+    api.setFault({ method: 'POST', path: '/requests', status: 409, problem });
+    await user.press(screen.getByText('Confirmar envio'));
+    await screen.findByText(/^Uma das fotos não chegou/);
+    api.setFault(undefined);
+
+    await user.press(screen.getByText('Confirmar envio'));
+
+    expect(await screen.findByText('Estamos analisando seu pedido')).toBeOnTheScreen();
   });
 
   it('takes no more than five photos without a requirement', async () => {

@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/ToastHost';
 import { type RequestDetail, useAddAttachmentsMutation } from '../../../services/api/generated';
+import { handlePhotoFormSubmit } from '../photos/handlePhotoFormSubmit';
 import { PhotoField } from '../photos/PhotoField';
 import { buildPhotoValues, usePhotoDraft } from '../photos/usePhotoDraft';
 import { usePhotoSubmission } from '../photos/usePhotoSubmission';
@@ -44,8 +45,7 @@ export function DocumentsForm({ request }: { request: RequestDetail }) {
   const [addAttachments] = useAddAttachmentsMutation();
   const { submission, submitForm } = usePhotoSubmission(uploader);
 
-  const sendDocuments = form.handleSubmit(async ({ note, replacedUploadIds, pickingFieldKey }) => {
-    if (pickingFieldKey) return;
+  const sendDocuments = handlePhotoFormSubmit(form, async ({ note, replacedUploadIds }) => {
     const updatedRequest = await submitForm(({ [DOCUMENTS_FIELD_KEY]: uploadIds = [] }) =>
       addAttachments({
         requestId: request.id,

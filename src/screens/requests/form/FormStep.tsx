@@ -9,6 +9,7 @@ import type { FormDraft } from '../../../components/form/useFormDraft';
 import { Screen } from '../../../components/Screen';
 import { StepIndicator } from '../../../components/StepIndicator';
 import type { ServiceTypeView } from '../../../services/api/generated';
+import { handlePhotoFormSubmit } from '../photos/handlePhotoFormSubmit';
 import { PhotoField } from '../photos/PhotoField';
 import type { PhotoUploader } from '../photos/photoUploader';
 import { AnswerField } from './AnswerField';
@@ -34,11 +35,7 @@ export function FormStep(props: StepProps & { onReview: () => void }) {
   const { service, params, form, draft, uploader, onReview } = props;
   const { t } = useTranslation();
   const answerFields = getAnswerFields(service);
-
-  // A photo that is still being prepared would be missing from the review.
-  const openReview = form.handleSubmit(({ pickingFieldKey }) => {
-    if (!pickingFieldKey) onReview();
-  });
+  const openReview = handlePhotoFormSubmit(form, onReview);
 
   return (
     <Screen
