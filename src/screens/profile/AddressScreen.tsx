@@ -89,7 +89,7 @@ function AddressForm({ currentAddress }: { currentAddress: Address | null }) {
           nextName="address.number"
           label={t('profile.address.street')}
           icon="signpost"
-          autoComplete="address-line1"
+          autoComplete="street-address"
           autoCapitalize="words"
         />
         <TextField
@@ -110,7 +110,6 @@ function AddressForm({ currentAddress }: { currentAddress: Address | null }) {
           hint={t('profile.address.complementHint')}
           isOptional
           icon="apartment"
-          autoComplete="address-line2"
         />
         <TextField
           form={form}
