@@ -15,10 +15,24 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("operator_name", sa.Text(), nullable=False),
         sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("record_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(op.f("ix_audit_entries_at_id"), "audit_entries", ["at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_operator_name_at_id"),
+        "audit_entries",
+        ["operator_name", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_record_keys"),
+        "audit_entries",
+        ["record_keys"],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_table(
         "branches",
         sa.Column("id", sa.Uuid(), nullable=False),
