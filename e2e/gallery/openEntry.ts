@@ -3,12 +3,12 @@ import { getResponse } from 'msw';
 
 import { createMemoryApi, type MemoryApi } from '../../dev/memoryApi';
 import { MEMORY_API_URL } from '../../dev/memoryApi/support';
-import { setApiUrl } from '../support/browser';
+import { configurePreview } from '../support/browser';
 import { findText, type GalleryEntry } from './entry';
 import { storeSeededSession } from './storeSeededSession';
 
 async function serveMemoryApi(page: Page, api: MemoryApi): Promise<void> {
-  await setApiUrl(page.context(), MEMORY_API_URL);
+  await configurePreview(page.context(), MEMORY_API_URL);
   await page.routeWebSocket(/:8999\//, () => {});
   await page.route(`${MEMORY_API_URL}/**`, async (route) => {
     const call = route.request();

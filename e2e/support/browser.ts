@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
 // The headless shell opens a page about three times as fast as the full browser.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -27,8 +27,18 @@ export function findChromium(): string {
 }
 
 /** Makes the preview call `apiUrl` in every page that `context` loads from now on. */
-export async function setApiUrl(context: BrowserContext, apiUrl: string): Promise<void> {
+export async function configurePreview(context: BrowserContext, apiUrl: string): Promise<void> {
   await context.addInitScript({
     content: `globalThis.AMPARO_API_URL = ${JSON.stringify(apiUrl)};`,
   });
+  // NetInfo prefers this API's change event, which `setOffline` does not always fire.
+  await context.addInitScript({ content: 'delete Navigator.prototype.connection;' });
+}
+
+/** Sets the page's clock forward until the next load. `page.clock` passes through 1970 on first use. */
+export async function skipMinutes(page: Page, minuteCount: number): Promise<void> {
+  await page.evaluate((offsetMs) => {
+    const getPreviousTime = Date.now;
+    Date.now = () => getPreviousTime() + offsetMs;
+  }, minuteCount * 60_000);
 }

@@ -8,7 +8,7 @@ import getPort from 'get-port';
 import { stopProcess } from '../../dev/scripts/processes';
 import { OPERATOR_KEY } from '../../dev/scripts/serverCommands';
 import { ApiClient } from './apiClient';
-import { setApiUrl } from './browser';
+import { configurePreview } from './browser';
 import { TestDatabase } from './database';
 import { getTestEnvironment } from './environment';
 import {
@@ -56,7 +56,7 @@ export const test = base.extend<TestFixtures, { database: TestDatabase }>({
     provide({ 'X-Forwarded-For': `198.18.${randomInt(256)}.${randomInt(256)}` }),
 
   context: async ({ context, apiUrl }, provide) => {
-    await setApiUrl(context, apiUrl);
+    await configurePreview(context, apiUrl);
     await provide(context);
   },
 
@@ -101,7 +101,7 @@ export const test = base.extend<TestFixtures, { database: TestDatabase }>({
     await provide(async (options) => {
       const context = await browser.newContext();
       contexts.push(context);
-      await setApiUrl(context, options?.apiUrl ?? apiUrl);
+      await configurePreview(context, options?.apiUrl ?? apiUrl);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

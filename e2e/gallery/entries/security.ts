@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
+import { skipMinutes } from '../../support/browser';
 import { buildQueryEntries, findText, type GalleryEntry, LONG_NAME } from '../entry';
 
 const path = '/security';
@@ -19,10 +20,6 @@ async function enableBiometrics(page: Page) {
   await page.getByRole('switch').click();
   await submitPassword(page, 'Ativar a biometria');
   await findText(page, 'Ativada neste celular').waitFor();
-}
-
-async function skipIdleMinutes(page: Page, minuteCount: number) {
-  await page.clock.setFixedTime(Date.now() + minuteCount * 60_000);
 }
 
 export const securityEntries: GalleryEntry[] = [
@@ -90,7 +87,7 @@ export const securityEntries: GalleryEntry[] = [
     path: '/',
     act: async (page) => {
       await findText(page, 'Pedidos abertos').waitFor();
-      await skipIdleMinutes(page, 14.2);
+      await skipMinutes(page, 14);
     },
     expectedText: 'Você ainda está aí?',
   },
@@ -100,7 +97,7 @@ export const securityEntries: GalleryEntry[] = [
     act: async (page) => {
       await enableBiometrics(page);
       await page.context().setOffline(true);
-      await skipIdleMinutes(page, 16);
+      await skipMinutes(page, 16);
     },
     expectedText: 'Com a biometria, você vê',
   },
