@@ -34,7 +34,7 @@ export function NextAssessmentTile() {
       value={formatDate(appointment.localDate, DATE_PATTERNS.dayShortMonth)}
       detail={t('assessments.tile.detail', {
         time: formatLocalTime(appointment),
-        city: appointment.branch.city,
+        weekday: formatDate(appointment.localDate, 'EEEE'),
       })}
       onPress={() => navigation.navigate('AssessmentDetail', { appointmentId: appointment.id })}
     />

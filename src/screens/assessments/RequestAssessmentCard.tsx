@@ -5,13 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { canBook } from '../../domain/appointments';
+import { isOpenStatus } from '../../domain/requests';
 import { type RequestDetail, useListAppointmentsQuery } from '../../services/api/generated';
 import { AppointmentBadge, AppointmentNotice } from './AppointmentStatus';
 import { AppointmentSummary } from './AppointmentSummary';
 
-/** Offers booking, or shows the request's latest appointment. */
+/** For an open request that requires an assessment: offers booking, or shows its latest one. */
 export function RequestAssessmentCard({ request }: { request: RequestDetail }) {
-  return request.requiresAssessment ? (
+  return request.requiresAssessment && isOpenStatus(request.status) ? (
     // An operator's change to a booking also updates its request; the remount fetches it again.
     <AssessmentCard key={request.updatedAt} request={request} />
   ) : null;

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
+import { CENTRAL_BRANCH, CONTAGEM_BRANCH } from '../../../dev/memoryApi/branches';
 import { buildRequest } from '../../../dev/memoryApi/requests';
 import { renderScreen, setIsOnline } from '../../test/renderScreen';
 
@@ -73,6 +74,23 @@ describe('booking', () => {
     expect(await findButton(/^Confirmar/)).toBeDisabled();
   });
 
+  it('shows the times of a day in the next month', async () => {
+    const { user } = await renderScreen('AssessmentTime', {
+      params: { requestId: 'request', serviceName: 'Auxílio', branch: CENTRAL_BRANCH },
+      arrange: ({ api }) => {
+        api.state.slots = [
+          { ...buildSlot(3, '08:00'), localDate: '2099-01-20' },
+          { ...buildSlot(3, '16:30'), localDate: '2099-02-03' },
+        ];
+      },
+    });
+    await user.press(await findButton('Próximo mês'));
+
+    await user.press(await screen.findByRole('radio', { name: /^Terça-feira, 3 de fevereiro/ }));
+
+    expect(await screen.findByRole('radio', { name: '16h30' })).toBeOnTheScreen();
+  });
+
   it('asks for the request when two need an assessment', async () => {
     await renderScreen('AssessmentBooking', {
       arrange: ({ api }) => api.state.requests.push(buildRequest({ requiresAssessment: true })),
@@ -136,6 +154,21 @@ describe('a booking', () => {
 
     expect(await screen.findByText('Perícia remarcada')).toBeOnTheScreen();
     expect(api.state.appointments).toMatchObject([{ localTime: '14:00:00' }]);
+  });
+
+  it('is rescheduled at another branch', async () => {
+    const { adapters, api, user } = await renderAppointment();
+    adapters.location.permission = 'granted';
+    api.state.slots.push({ ...buildSlot(5, '11:00'), branchId: CONTAGEM_BRANCH.id });
+    await user.press(await findButton('Remarcar'));
+    await user.press(await findButton(/^Trocar de agência/));
+    await user.press(await findButton(/Agência Contagem/));
+    await user.press(await screen.findByRole('radio', { name: '11h00' }));
+
+    await user.press(await findButton(/^Confirmar/));
+
+    expect(await screen.findByText('Perícia remarcada')).toBeOnTheScreen();
+    expect(api.state.appointments).toMatchObject([{ branch: { name: 'Agência Contagem' } }]);
   });
 
   it('offers the help line in place of changes in its last 24 hours', async () => {
