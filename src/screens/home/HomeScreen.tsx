@@ -15,6 +15,7 @@ import {
 import { combineQueries } from '../../services/api/queryState';
 import { getCurrentTime } from '../../services/clock';
 import { NextAssessmentTile } from '../assessments/NextAssessmentTile';
+import { UnsentRequests } from '../requests/UnsentRequests';
 import { RetirementCard } from '../retirement/RetirementCard';
 import { LatestPaymentCard } from '../statements/LatestPaymentCard';
 import { TabScreen } from '../TabScreen';
@@ -41,6 +42,7 @@ export function HomeScreen() {
             {openRequests.map((request) => (
               <RequirementNotice key={request.id} request={request} />
             ))}
+            <UnsentRequests />
             <Row wraps>
               <OpenRequestsTile requests={openRequests} />
               <NextAssessmentTile />
