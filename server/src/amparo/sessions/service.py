@@ -59,9 +59,12 @@ async def open_session(
     )
     session.add(user_session)
     await session.flush()
+    return SessionGrant(token=encode_session_token(user_session.id), user_id=user_id)
+
+
+def encode_session_token(session_id: UUID) -> str:
     signing_key = get_settings().signing_key.get_secret_value()
-    token = jwt.encode({"sid": str(user_session.id)}, signing_key, TOKEN_ALGORITHM)
-    return SessionGrant(token=token, user_id=user_id)
+    return jwt.encode({"sid": str(session_id)}, signing_key, TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID:
