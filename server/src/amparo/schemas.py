@@ -4,6 +4,7 @@ import unicodedata
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from functools import lru_cache
 from typing import Annotated
 
 from pydantic import (
@@ -90,6 +91,7 @@ def remove_separators(text: str) -> str:
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", text)))
 
 
+@lru_cache(maxsize=64)  # The rows of a batch repeat their CPFs.
 def parse_cpf(text: str) -> str:
     """Return the 11 digits of a CPF in any usual spelling."""
     digits = remove_separators(text)

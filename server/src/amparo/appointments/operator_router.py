@@ -20,6 +20,7 @@ from amparo.appointments.operator_schemas import (
 )
 from amparo.appointments.queries import load_record, load_record_page
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 
 router = APIRouter(tags=["appointments"])
 
@@ -34,18 +35,20 @@ async def list_slot_records(
 
 @router.post("/branches/{branch_id}/slots")
 async def publish_slots(
-    session: Transaction, branch_id: UUID, body: SlotPattern
+    session: Transaction, audit: Audit, branch_id: UUID, body: SlotPattern
 ) -> SlotPublicationResult:
     """Publish a weekly pattern over a date range. Repeating the call adds nothing."""
+    audit.add_record_keys([f"{body.first_date}/{body.last_date}"])
     published_count = await slots.publish_slots(session, branch_id=branch_id, pattern=body)
     return SlotPublicationResult(published_count=published_count)
 
 
 @router.post("/branches/{branch_id}/slots/withdraw")
 async def withdraw_slots(
-    session: Transaction, branch_id: UUID, body: SlotWithdrawal
+    session: Transaction, audit: Audit, branch_id: UUID, body: SlotWithdrawal
 ) -> SlotWithdrawalResult:
     """Withdraw future slots. Their bookings are cancelled, and those users are notified."""
+    audit.add_record_keys([f"{body.first_date}/{body.last_date}"])
     withdrawn_count, cancelled_count = await slots.withdraw_slots(
         session, branch_id=branch_id, withdrawal=body
     )
@@ -61,8 +64,9 @@ async def list_appointment_records(
 
 @router.post("/appointments/{appointment_id}/reschedule")
 async def reschedule_appointment_as_operator(
-    session: Transaction, appointment_id: UUID, body: AppointmentReschedule
+    session: Transaction, audit: Audit, appointment_id: UUID, body: AppointmentReschedule
 ) -> AppointmentRecord:
+    audit.add_record_keys([body.slot_id])
     await service.reschedule_appointment(
         session,
         appointment_id=appointment_id,

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Body
 from amparo.benefits import service
 from amparo.benefits.schemas import MAX_BATCH_ROW_COUNT, BatchResult, BenefitInput, BenefitRecord
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 from amparo.persons.service import get_person_by_id
 
 router = APIRouter(tags=["benefits"])
@@ -13,9 +14,12 @@ router = APIRouter(tags=["benefits"])
 
 @router.put("/benefits")
 async def upsert_benefits(
-    session: Transaction, rows: Annotated[list[BenefitInput], Body(max_length=MAX_BATCH_ROW_COUNT)]
+    session: Transaction,
+    audit: Audit,
+    rows: Annotated[list[BenefitInput], Body(max_length=MAX_BATCH_ROW_COUNT)],
 ) -> BatchResult:
     """Create or replace benefits by number. One refused row refuses the whole batch."""
+    audit.add_record_keys(row.number for row in rows)
     return BatchResult(changed_row_count=await service.upsert_benefits(session, rows))
 
 

@@ -1,8 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.benefits.models import Benefit
@@ -11,15 +10,7 @@ from amparo.database import Executor
 from amparo.errors import FieldError, InvalidFieldsError
 from amparo.persons.models import InsuredPerson
 from amparo.schemas import FieldErrorCode
-
-REPLACEABLE_COLUMNS = (
-    "kind",
-    "start_date",
-    "end_date",
-    "monthly_amount",
-    "active",
-    "is_retirement",
-)
+from amparo.upserts import upsert_rows
 
 SELECT_BENEFITS = (
     select(Benefit.__table__)
@@ -48,26 +39,8 @@ async def upsert_benefits(session: AsyncSession, rows: Sequence[BenefitInput]) -
     if not rows:
         return 0
     person_ids = await resolve_person_ids(session, rows)
-    values_by_number = {
-        row.number: row.model_dump(exclude={"cpf"}) | {"person_id": person_ids[row.cpf]}
-        for row in rows
-    }
-    statement = insert(Benefit)
-    new_values = {name: statement.excluded[name] for name in REPLACEABLE_COLUMNS}
-    stored_values = (Benefit.__table__.c[name] for name in REPLACEABLE_COLUMNS)
-    changed_ids = await session.scalars(
-        statement.on_conflict_do_update(
-            index_elements=[Benefit.number],
-            set_=new_values,
-            where=(Benefit.person_id == statement.excluded.person_id)
-            & tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values())),
-        )
-        .returning(Benefit.id)
-        .execution_options(render_nulls=True),
-        # Sorted, so that concurrent batches lock rows in the same order.
-        [values_by_number[number] for number in sorted(values_by_number)],
-    )
-    return len(changed_ids.all())
+    values = [row.model_dump(exclude={"cpf"}) | {"person_id": person_ids[row.cpf]} for row in rows]
+    return await upsert_rows(session, Benefit, values, key=["number"], immutable=["person_id"])
 
 
 async def resolve_person_ids(

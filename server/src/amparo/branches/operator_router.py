@@ -9,6 +9,7 @@ from amparo.branches.schemas import (
     MunicipalityView,
 )
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 from amparo.schemas import StateCode
 
 router = APIRouter(tags=["branches"])
@@ -21,8 +22,11 @@ async def list_branch_records(session: Transaction) -> list[BranchRecord]:
 
 
 @router.put("/branches")
-async def upsert_branches(session: Transaction, body: BranchBatch) -> DirectoryUpdateResult:
+async def upsert_branches(
+    session: Transaction, audit: Audit, body: BranchBatch
+) -> DirectoryUpdateResult:
     """Create or replace branches by code. Branches that are not in the body stay as they are."""
+    audit.add_record_keys(branch.code for branch in body.branches)
     changed_count = await service.upsert_branches(session, body.branches)
     return DirectoryUpdateResult(changed_count=changed_count)
 
@@ -36,8 +40,9 @@ async def list_municipality_records(
 
 @router.put("/municipalities")
 async def upsert_municipalities(
-    session: Transaction, body: MunicipalityBatch
+    session: Transaction, audit: Audit, body: MunicipalityBatch
 ) -> DirectoryUpdateResult:
     """Create or replace municipalities by IBGE code."""
+    audit.add_record_keys(municipality.ibge_code for municipality in body.municipalities)
     changed_count = await service.upsert_municipalities(session, body.municipalities)
     return DirectoryUpdateResult(changed_count=changed_count)

@@ -2,8 +2,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.branches.models import Branch, Dataset, Municipality
@@ -18,6 +17,7 @@ from amparo.branches.snapshots import renew_dataset_version
 from amparo.database import Executor
 from amparo.errors import NotFoundError
 from amparo.schemas import StateCode
+from amparo.upserts import upsert_rows
 
 SELECT_BRANCHES = select(Branch.__table__).order_by(Branch.code)
 
@@ -69,22 +69,7 @@ async def _upsert_rows(
     key: str,
     dataset: Dataset,
 ) -> int:
-    if not values:
-        return 0
-    # PostgreSQL refuses to update one row twice in a statement.
-    unique_values = list({row[key]: row for row in values}.values())
-    statement = insert(model)
-    stored = {name: model.__table__.c[name] for name in values[0]}
-    incoming = {name: statement.excluded[name] for name in values[0]}
-    changed_keys = await session.scalars(
-        statement.on_conflict_do_update(
-            index_elements=[key],
-            set_=incoming,
-            where=tuple_(*stored.values()).is_distinct_from(tuple_(*incoming.values())),
-        ).returning(stored[key]),
-        unique_values,
-    )
-    changed_count = len(changed_keys.all())
+    changed_count = await upsert_rows(session, model, values, key=[key])
     if changed_count:
         await renew_dataset_version(session, dataset=dataset)
     return changed_count

@@ -1,7 +1,8 @@
 """`amparo keys`, and the audited transaction that every writing command uses."""
 
 import getpass
-from collections.abc import Awaitable, Callable
+import re
+from collections.abc import Awaitable, Callable, Sequence
 
 import typer
 from sqlalchemy import select
@@ -12,16 +13,27 @@ from amparo.errors import ApiError
 from amparo.operators.models import OperatorKey
 from amparo.operators.service import create_operator_key, record_action, revoke_operator_key
 
+# No colon, so that no key can pass for a `cli:` user in the audit trail.
+KEY_NAME = re.compile(r"[\w.@-]{1,60}")
+
 app = typer.Typer(help="Manage operators' API keys.", no_args_is_help=True)
 
 
 def run_operator_command(
-    action: str, operation: Callable[[AsyncSession], Awaitable[Result]]
+    action: str,
+    operation: Callable[[AsyncSession], Awaitable[Result]],
+    *,
+    record_keys: Sequence[str] = (),
 ) -> Result:
     """Run `operation` in a transaction that records `action`. A domain error exits with 1."""
 
     async def run_audited(session: AsyncSession) -> Result:
-        record_action(session, operator_name=f"cli:{getpass.getuser()}", action=action)
+        record_action(
+            session,
+            operator_name=f"cli:{getpass.getuser()}",
+            action=action,
+            record_keys=record_keys,
+        )
         return await operation(session)
 
     try:
@@ -34,6 +46,8 @@ def run_operator_command(
 @app.command("create")
 def create_key(name: str) -> None:
     """Print a new API key. It cannot be shown again."""
+    if not KEY_NAME.fullmatch(name):
+        raise typer.BadParameter("NAME must have 1 to 60 letters, digits or characters of . _ @ -")
     key = run_operator_command(
         f"keys create {name}", lambda session: create_operator_key(session, name=name)
     )

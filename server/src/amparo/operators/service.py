@@ -1,6 +1,7 @@
 """Operators' API keys and the record of what each one did."""
 
 import secrets
+from collections.abc import Iterable
 
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -10,6 +11,8 @@ from amparo.clock import get_current_time
 from amparo.errors import ApiError, NotFoundError, UnauthenticatedError
 from amparo.hashing import hash_secret
 from amparo.operators.models import AuditEntry, OperatorKey
+from amparo.operators.schemas import AuditFilters, AuditPage, AuditRecord
+from amparo.pagination import decode_cursor, paginate_statement, split_page
 
 
 class OperatorNameTakenError(ApiError):
@@ -53,5 +56,22 @@ async def get_operator_name(session: AsyncSession, *, key: str) -> str:
     return name
 
 
-def record_action(session: AsyncSession, *, operator_name: str, action: str) -> None:
-    session.add(AuditEntry(operator_name=operator_name, action=action))
+def record_action(
+    session: AsyncSession, *, operator_name: str, action: str, record_keys: Iterable[object] = ()
+) -> AuditEntry:
+    entry = AuditEntry(operator_name=operator_name, action=action, record_keys=[])
+    entry.add_record_keys(record_keys)
+    session.add(entry)
+    return entry
+
+
+async def load_audit_page(session: AsyncSession, *, filters: AuditFilters) -> AuditPage:
+    statement = paginate_statement(select(AuditEntry.__table__), AuditEntry.at, AuditEntry.id)
+    if filters.operator_name:
+        statement = statement.where(AuditEntry.operator_name == filters.operator_name)
+    if filters.record_key:
+        statement = statement.where(AuditEntry.record_keys.contains([filters.record_key]))
+    rows = await session.execute(statement, decode_cursor(filters.cursor))
+    records = [AuditRecord.model_validate(row) for row in rows]
+    items, next_cursor = split_page(records, lambda record: (record.at, record.id))
+    return AuditPage(items=items, next_cursor=next_cursor)

@@ -1,28 +1,24 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.accounts.models import User
 from amparo.errors import NotFoundError
 from amparo.persons.models import InsuredPerson
 from amparo.persons.schemas import PersonInput, PersonRecord
+from amparo.upserts import upsert_rows
 
 SELECT_PERSON_RECORD = select(
     InsuredPerson.__table__, exists().where(User.id == InsuredPerson.id).label("has_account")
 )
 
 
-async def upsert_person(session: AsyncSession, *, person: PersonInput) -> UUID:
-    values = person.model_dump()
-    result = await session.execute(
-        insert(InsuredPerson)
-        .values(values)
-        .on_conflict_do_update(index_elements=[InsuredPerson.cpf], set_=values)
-        .returning(InsuredPerson.id)
-    )
-    return result.scalar_one()
+async def upsert_persons(session: AsyncSession, rows: Sequence[PersonInput]) -> int:
+    """Create or replace persons by CPF, and return how many changed. The last row of a CPF wins."""
+    values = [row.model_dump() for row in rows]
+    return await upsert_rows(session, InsuredPerson, values, key=["cpf"])
 
 
 async def get_person_by_id(session: AsyncSession, *, person_id: UUID) -> PersonRecord:

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 from amparo.requests.operator_queries import (
     check_request_photo,
     load_operator_detail,
@@ -37,9 +38,11 @@ async def list_request_queue(
 
 @router.post("/requests/deadline-extensions")
 async def extend_requirement_deadlines(
-    session: Transaction, body: DeadlineExtension
+    session: Transaction, audit: Audit, body: DeadlineExtension
 ) -> DeadlineExtensionResult:
-    return DeadlineExtensionResult(extended_count=await extend_deadlines(session, extension=body))
+    request_ids = await extend_deadlines(session, extension=body)
+    audit.add_record_keys(request_ids)
+    return DeadlineExtensionResult(extended_count=len(request_ids))
 
 
 @router.get("/requests/{request_id}")

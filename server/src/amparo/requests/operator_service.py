@@ -46,8 +46,8 @@ async def add_operator_message(session: AsyncSession, *, request_id: UUID, messa
     )
 
 
-async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtension) -> int:
-    """Return the number of requirements extended. Repeating an extension changes nothing."""
+async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtension) -> list[UUID]:
+    """Return the ids of the requests extended. Repeating an extension changes nothing."""
     next_batch = (
         select(ServiceRequest)
         .where(
@@ -57,7 +57,7 @@ async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtensio
         .limit(EXTENSION_BATCH_SIZE)
         .with_for_update()
     )
-    extended_count = 0
+    request_ids: list[UUID] = []
     while requests := (await session.scalars(next_batch)).all():
         for request in requests:
             request.requirement_due_date = extension.new_due_date
@@ -69,5 +69,5 @@ async def extend_deadlines(session: AsyncSession, *, extension: DeadlineExtensio
                 message=extension.message,
             )
         await session.flush()
-        extended_count += len(requests)
-    return extended_count
+        request_ids.extend(request.id for request in requests)
+    return request_ids

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from amparo.catalogue.fields import Code
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 from amparo.persons.service import get_person_by_id
 from amparo.retirement import periods, rules
 from amparo.retirement.schemas import (
@@ -25,9 +26,13 @@ async def list_all_retirement_rules(session: Transaction) -> list[RetirementRule
 
 
 @router.put("/retirement-rules/steps")
-async def upsert_rule_step(session: Transaction, body: RuleStepInput) -> RetirementRuleRecord:
+async def upsert_rule_step(
+    session: Transaction, audit: Audit, body: RuleStepInput
+) -> RetirementRuleRecord:
     """Add or replace a step. A new code creates an active rule; an inactive rule stays inactive."""
-    return RetirementRuleRecord.model_validate(await rules.save_rule_step(session, step=body))
+    step = RetirementRuleRecord.model_validate(await rules.save_rule_step(session, step=body))
+    audit.add_record_keys([step.code, step.id])
+    return step
 
 
 @router.delete("/retirement-rules/steps/{step_id}", status_code=204)
@@ -54,8 +59,11 @@ async def list_person_periods(session: Transaction, person_id: UUID) -> list[Per
 
 
 @router.put("/contribution-periods")
-async def upsert_contribution_periods(session: Transaction, body: PeriodBatch) -> PeriodBatchResult:
+async def upsert_contribution_periods(
+    session: Transaction, audit: Audit, body: PeriodBatch
+) -> PeriodBatchResult:
     """Create or replace periods by source id: all of them, or none if one is refused."""
+    audit.add_record_keys(period.source_id for period in body.periods)
     return PeriodBatchResult(changed_count=await periods.upsert_periods(session, body.periods))
 
 

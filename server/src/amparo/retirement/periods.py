@@ -2,8 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Text, any_, bindparam, delete, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, Row, Text, any_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.database import Executor
@@ -12,6 +11,7 @@ from amparo.persons.models import InsuredPerson
 from amparo.retirement.models import ContributionPeriod
 from amparo.retirement.schemas import PeriodInput
 from amparo.schemas import FieldErrorCode
+from amparo.upserts import upsert_rows
 
 SELECT_PERIODS = (
     select(ContributionPeriod.__table__)
@@ -21,9 +21,6 @@ SELECT_PERIODS = (
 SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
     InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
 )
-REPLACED_COLUMNS = [
-    column for column in ContributionPeriod.__table__.c if column.name not in {"id", "source_id"}
-]
 
 
 async def load_periods(executor: Executor, *, person_id: UUID) -> Sequence[Row[Any]]:
@@ -39,33 +36,24 @@ async def upsert_periods(session: AsyncSession, rows: Sequence[PeriodInput]) -> 
     if not rows:
         return 0
     person_ids = await _load_person_ids(session, rows)
-    values_by_source_id = {
-        row.source_id: {**row.model_dump(exclude={"cpf"}), "person_id": person_ids[row.cpf]}
-        for row in rows
-    }
-    statement = insert(ContributionPeriod)
-    new_values = {column.name: statement.excluded[column.name] for column in REPLACED_COLUMNS}
-    changed_ids = await session.scalars(
-        statement.on_conflict_do_update(
-            index_elements=[ContributionPeriod.source_id],
-            set_=new_values,
-            where=tuple_(*REPLACED_COLUMNS).is_distinct_from(tuple_(*new_values.values())),
-        )
+    values = [row.model_dump(exclude={"cpf"}) | {"person_id": person_ids[row.cpf]} for row in rows]
+    return await upsert_rows(session, ContributionPeriod, values, key=["source_id"])
+
+
+async def delete_periods(session: AsyncSession, source_ids: Sequence[str]) -> int:
+    """Return the number of periods deleted. An unknown source id is skipped."""
+    if not source_ids:
+        return 0
+    deleted_ids = await session.scalars(
+        delete(ContributionPeriod)
+        .where(ContributionPeriod.source_id == any_(bindparam(None, source_ids, ARRAY(Text))))
         .returning(ContributionPeriod.id)
-        # Without this, the ORM starts a new statement wherever a row's null columns differ.
-        .execution_options(render_nulls=True),
-        list(values_by_source_id.values()),
     )
-    return len(changed_ids.all())
+    return len(deleted_ids.all())
 
 
 async def delete_period(session: AsyncSession, *, source_id: str) -> None:
-    deleted_id = await session.scalar(
-        delete(ContributionPeriod)
-        .where(ContributionPeriod.source_id == source_id)
-        .returning(ContributionPeriod.id)
-    )
-    if deleted_id is None:
+    if await delete_periods(session, [source_id]) == 0:
         raise NotFoundError("No contribution period has this sourceId")
 
 

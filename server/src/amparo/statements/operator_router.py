@@ -5,6 +5,7 @@ from fastapi import APIRouter, Body, Query
 
 from amparo.benefits.schemas import MAX_BATCH_ROW_COUNT, BatchResult
 from amparo.database import Transaction
+from amparo.operators.dependencies import Audit
 from amparo.persons.service import get_person_by_id
 from amparo.statements.models import StatementType
 from amparo.statements.operator_schemas import StatementEntryInput
@@ -19,9 +20,12 @@ router = APIRouter(tags=["statements"])
 @router.put("/statement-entries")
 async def replace_statement_entries(
     session: Transaction,
+    audit: Audit,
     rows: Annotated[list[StatementEntryInput], Body(max_length=MAX_BATCH_ROW_COUNT)],
 ) -> BatchResult:
     """Replace all lines of each benefit, type and reference that the rows name."""
+    audit.add_record_keys(row.benefit_number for row in rows)
+    audit.add_record_keys(f"{row.benefit_number}/{row.type}/{row.reference}" for row in rows)
     return BatchResult(changed_row_count=await replace_statement_lines(session, rows))
 
 

@@ -2,11 +2,10 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Text, Uuid, any_, bindparam, delete, func, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, Integer, Text, Uuid, any_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.benefits.models import Benefit
@@ -15,8 +14,7 @@ from amparo.errors import InvalidFieldsError, NotFoundError
 from amparo.persons.models import InsuredPerson
 from amparo.statements.models import LINE_KEY_COLUMNS, StatementLine, StatementType
 from amparo.statements.operator_schemas import StatementEntryInput
-
-REPLACEABLE_COLUMNS = ("description", "amount", "meta")
+from amparo.upserts import upsert_rows
 
 # The lock keeps two writers of one group from leaving a mix of their lines.
 LOCK_BENEFITS = (
@@ -56,7 +54,8 @@ async def replace_statement_lines(
         }
         lines.append(key._asdict() | values)
         line_counts[key] += 1
-    return await upsert_lines(session, lines) + await truncate_groups(session, line_counts)
+    changed_count = await upsert_rows(session, StatementLine, lines, key=LINE_KEY_COLUMNS)
+    return changed_count + await truncate_groups(session, line_counts)
 
 
 async def delete_statement_lines(
@@ -86,21 +85,6 @@ async def resolve_group_keys(
     if errors:
         raise InvalidFieldsError(*errors)
     return keys
-
-
-async def upsert_lines(session: AsyncSession, lines: Sequence[dict[str, Any]]) -> int:
-    statement = insert(StatementLine)
-    new_values = {name: statement.excluded[name] for name in REPLACEABLE_COLUMNS}
-    stored_values = (StatementLine.__table__.c[name] for name in REPLACEABLE_COLUMNS)
-    changed_ids = await session.scalars(
-        statement.on_conflict_do_update(
-            index_elements=LINE_KEY_COLUMNS,
-            set_=new_values,
-            where=tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values())),
-        ).returning(StatementLine.id),
-        lines,
-    )
-    return len(changed_ids.all())
 
 
 async def truncate_groups(session: AsyncSession, line_counts: dict[GroupKey, int]) -> int:
