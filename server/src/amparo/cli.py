@@ -8,6 +8,7 @@ from alembic import command
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.catalogue.defaults import load_default_services
+from amparo.cli_errors import report_environment_errors
 from amparo.http.openapi import build_openapi_document
 from amparo.importer import commands as import_commands
 from amparo.metadata import build_alembic_config
@@ -23,6 +24,11 @@ app = typer.Typer(
 app.add_typer(key_commands.app, name="keys")
 app.add_typer(request_commands.app, name="requests")
 app.add_typer(import_commands.app)
+
+
+@app.callback()
+def prepare_command(context: typer.Context) -> None:
+    context.with_resource(report_environment_errors())
 
 
 @app.command("migrate")
@@ -51,6 +57,7 @@ def export_openapi(output_directory: Path) -> None:
             title="Amparo operator API", routers=[operator_router]
         ),
     }
+    output_directory.mkdir(parents=True, exist_ok=True)
     for file_name, document in documents.items():
         text = json.dumps(document, indent=2, ensure_ascii=False)
         (output_directory / file_name).write_text(f"{text}\n", encoding="utf-8")

@@ -9,6 +9,18 @@ import structlog
 from amparo.settings import get_settings
 
 
+class LibraryLogHandler(logging.Handler):
+    """Logs a library's record by its template. The arguments may quote rows and addresses."""
+
+    def emit(self, record: logging.LogRecord) -> None:
+        template = record.msg if isinstance(record.msg, str) else type(record.msg).__qualname__
+        event = template.partition("\n")[0]
+        if record.exc_info and record.exc_info[1]:
+            log_exception(event, record.exc_info[1], logger=record.name)
+        else:
+            structlog.get_logger().log(record.levelno, event, logger=record.name)
+
+
 def configure_logging() -> None:
     structlog.configure(
         processors=[
@@ -21,6 +33,11 @@ def configure_logging() -> None:
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
+    logging.basicConfig(handlers=[LibraryLogHandler()], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers.clear()
+    uvicorn_logger.propagate = True
     # Uvicorn's access log has the client's address, the path and the query.
     logging.getLogger("uvicorn.access").disabled = True
 

@@ -16,6 +16,7 @@ from amparo.uploads.schemas import UploadReceipt
 from amparo.uploads.storage import delete_photos, write_photo
 
 UNUSED_UPLOAD_LIFETIME = timedelta(days=1)
+PURGE_BATCH_SIZE = 200
 
 READABLE_UPLOAD = select(Upload.id).where(
     Upload.id == bindparam("upload_id"),
@@ -91,11 +92,15 @@ async def claim_uploads(
         raise UploadUnavailableError("An upload is unavailable", field_errors=field_errors)
 
 
-async def purge_unused_uploads(session: AsyncSession) -> None:
-    """Delete the uploads that expired before a request named them, with their files."""
-    upload_ids = await session.scalars(
-        delete(Upload)
+async def purge_unused_uploads(session: AsyncSession) -> int:
+    """Delete one batch of expired, unattached uploads with their files, and return its size."""
+    batch = (
+        select(Upload.id)
         .where(~Upload.attached, Upload.expires_at < get_current_time())
-        .returning(Upload.id)
+        .limit(PURGE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
     )
-    await run_in_threadpool(delete_photos, upload_ids.all())
+    result = await session.scalars(delete(Upload).where(Upload.id.in_(batch)).returning(Upload.id))
+    upload_ids = result.all()
+    await run_in_threadpool(delete_photos, upload_ids)
+    return len(upload_ids)
