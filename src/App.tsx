@@ -5,10 +5,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { DialogHost } from './components/DialogHost';
 import { ToastHost } from './components/ToastHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type Environment, EnvironmentContext } from './platform/environment';
@@ -40,12 +40,15 @@ export function App({ environment, store, initialNavigationState }: AppProps) {
               <ThemeProvider>
                 <StatusBar style="light" />
                 <CrashBoundary>
-                  <SessionGuard>
-                    <Portal.Host>
-                      <RootNavigator initialState={initialNavigationState} />
-                    </Portal.Host>
-                    <ToastHost />
-                  </SessionGuard>
+                  {/* The outer host puts the idle warning above the screens' dialogs. */}
+                  <DialogHost>
+                    <SessionGuard>
+                      <DialogHost>
+                        <RootNavigator initialState={initialNavigationState} />
+                      </DialogHost>
+                      <ToastHost />
+                    </SessionGuard>
+                  </DialogHost>
                 </CrashBoundary>
               </ThemeProvider>
             </KeyboardProvider>

@@ -7,8 +7,10 @@ import { Modal, Portal } from 'react-native-paper';
 import { createStyles, radius, spacing } from '../theme';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
+import { useDialogRegistration } from './DialogHost';
 import { Illustration, type IllustrationProps } from './Illustration';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsCompact } from './useIsCompact';
 
 interface AppDialogProps extends Partial<IllustrationProps>, PropsWithChildren {
   title: string;
@@ -20,6 +22,8 @@ interface AppDialogProps extends Partial<IllustrationProps>, PropsWithChildren {
 export function AppDialog({ icon, emblem, title, message, onDismiss, children }: AppDialogProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  useDialogRegistration();
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -30,15 +34,15 @@ export function AppDialog({ icon, emblem, title, message, onDismiss, children }:
           visible
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('common.close')}
-          contentContainerStyle={styles.dialog}
+          contentContainerStyle={[styles.dialog, isCompact && styles.compactDialog]}
         >
           <ScrollView
             role="dialog"
             aria-label={title}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
           >
-            {icon && <Illustration icon={icon} emblem={emblem} />}
+            {icon && !isCompact && <Illustration icon={icon} emblem={emblem} />}
             <Heading variant="header" isCentered>
               {title}
             </Heading>
@@ -80,5 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
+  compactDialog: { marginHorizontal: spacing.md },
   content: { gap: spacing.md, padding: spacing.xl },
+  compactContent: { paddingHorizontal: spacing.lg },
 }));

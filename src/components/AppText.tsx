@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, type Tone, typography, useTheme } from '../theme';
+import { getFontScalingProps, SizeCapContext } from './fontScaling';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -8,7 +10,7 @@ export interface AppTextProps extends TextProps {
   /** Takes the text colour of a status tone in place of `color`. */
   tone?: Tone;
   isCentered?: boolean;
-  /** For text that does not scroll away, such as a header's: it grows to 140%, not 200%. */
+  /** The text grows to 140%, not 200%. A Screen's header and footer imply it. */
   isSizeCapped?: boolean;
 }
 
@@ -22,10 +24,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors, tones } = useTheme();
+  const isInCappedArea = use(SizeCapContext);
   return (
     <Text
-      maxFontSizeMultiplier={isSizeCapped ? 1.4 : 2}
-      testID={isSizeCapped ? 'capped-text' : undefined}
+      {...getFontScalingProps(isSizeCapped ?? isInCappedArea)}
       style={[
         typography[variant],
         { color: tone ? tones[tone].text : colors[color] },

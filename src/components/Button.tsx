@@ -5,6 +5,7 @@ import { type ColorName, createStyles, radius, size, spacing, useTheme } from '.
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const CONTENT_COLORS = {
   filled: 'onPrimary',
@@ -37,6 +38,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const color = isDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -54,7 +56,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden size={20} color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={22} color={color} />
+        icon && !isCompact && <Icon name={icon} size={22} color={color} />
       )}
       <AppText variant="bodyBold" color={color} isCentered style={styles.label}>
         {label}

@@ -6,6 +6,7 @@ import { AppText, Caption } from './AppText';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Column, Divider, Row } from './layout';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface ListRowProps {
   icon?: IconName;
@@ -26,9 +27,10 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const content = (
     <>
-      {icon && <IconTile name={icon} />}
+      {icon && !isCompact && <IconTile name={icon} />}
       <Column fills gap="none">
         <AppText variant="bodyMedium">{title}</AppText>
         {description !== undefined && <Caption>{description}</Caption>}

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsCompact } from './useIsCompact';
 
 interface NoticeProps extends PropsWithChildren {
   tone: Tone;
@@ -19,12 +20,13 @@ interface NoticeProps extends PropsWithChildren {
 /** A tinted panel. A screen reader announces one whose tone is danger. */
 export function Notice({ tone, icon, title, message, onPress, children }: NoticeProps) {
   const style = [useStyles().notice, { backgroundColor: useTheme().tones[tone].fill }];
+  const isCompact = useIsCompact();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   const content = (
     <>
       <Row>
-        <Icon name={icon} tone={tone} />
+        {!isCompact && <Icon name={icon} tone={tone} />}
         <Column fills gap="none">
           {title !== undefined && (
             <AppText variant="bodyBold" tone={tone}>

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
+import { ScreenFooter } from './ScreenFooter';
 import { HEADER_OVERLAP, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollToViewContext } from './ScrollTarget';
 import { useRefreshControl } from './useRefreshControl';
@@ -65,15 +65,7 @@ export function Screen({
           <View style={[contentStyle, styles.body]}>{children}</View>
         )}
       </View>
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
     </View>
   );
 }
@@ -85,12 +77,4 @@ const useStyles = createStyles(({ colors }) => ({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   overlappingContent: { paddingTop: 0 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
-  },
 }));

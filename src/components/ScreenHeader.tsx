@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing, useTheme } from '../theme';
 import { AppText, Heading } from './AppText';
 import { IconButton } from './Button';
+import { SizeCapContext } from './fontScaling';
 import { Row } from './layout';
 
 /** How far the first card of an overlapping screen reaches into the header. */
@@ -55,7 +56,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <HeaderGradient style={[styles.header, overlapsHeader && styles.overlappedHeader]}>
-      <Row gap="none" style={styles.titleRow}>
+      <Row gap="none" style={[styles.titleRow, !actions && styles.titleRowWithoutActions]}>
         {leading ?? (
           <IconButton
             icon="arrow-back"
@@ -74,7 +75,7 @@ export function ScreenHeader({
           {subtitle}
         </AppText>
       )}
-      {headerContent}
+      <SizeCapContext value>{headerContent}</SizeCapContext>
     </HeaderGradient>
   );
 }
@@ -89,5 +90,6 @@ const useStyles = createStyles(() => ({
   },
   overlappedHeader: { paddingBottom: spacing.lg + HEADER_OVERLAP },
   titleRow: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
+  titleRowWithoutActions: { marginRight: 0 },
   title: { flex: 1, marginHorizontal: spacing.xs },
 }));

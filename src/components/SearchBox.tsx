@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { useTheme } from '../theme';
 import { useRecordActivity } from './ActivityContext';
 import { IconButton } from './Button';
+import { getFontScalingProps } from './fontScaling';
 import { InputFrame, useInputStyle } from './form/InputFrame';
 
 interface SearchBoxProps {
@@ -13,6 +14,7 @@ interface SearchBoxProps {
   onChange: (value: string) => void;
 }
 
+/** For a Screen's `headerContent`. */
 export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -38,6 +40,7 @@ export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProp
         }}
         autoCorrect={false}
         returnKeyType="search"
+        {...getFontScalingProps(true)}
         style={useInputStyle()}
       />
     </InputFrame>

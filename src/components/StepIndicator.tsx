@@ -17,7 +17,7 @@ export function StepIndicator({ stepNumber, stepCount, name }: StepIndicatorProp
   const { t } = useTranslation();
   return (
     <Column>
-      <AppText color="onHeaderSecondary" isSizeCapped>
+      <AppText color="onHeaderSecondary">
         {t('common.step', { stepNumber, stepCount, name })}
       </AppText>
       <Row gap="sm">

@@ -17,6 +17,8 @@ export function Touchable({ children, style, onPress, ...rippleProps }: Touchabl
       role="button"
       borderless
       rippleColor={colors.ripple}
+      // Before Android 9, a borderless ripple is drawn behind the view and spills out of it.
+      background={{ color: colors.ripple, foreground: true }}
       style={[{ minHeight: size.touchTarget }, style]}
       onPress={
         onPress &&

@@ -5,6 +5,7 @@ import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { extractDigits } from '../../domain/text';
 import { createStyles, radius, size, spacing, typography, useTheme } from '../../theme';
+import { getFontScalingProps } from '../fontScaling';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 const CODE_LENGTH = 6;
@@ -43,7 +44,7 @@ export function CodeField<Values extends FieldValues>({
         autoFocus={false}
         hideStick
         focusColor={colors.primary}
-        textProps={{ maxFontSizeMultiplier: 1.4, testID: 'capped-text' }}
+        textProps={getFontScalingProps(true)}
         // The library's own length limit and filter would refuse a pasted "012 345".
         textInputProps={{
           'aria-label': label,

@@ -6,6 +6,7 @@ import { AppText, Caption } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsCompact } from '../useIsCompact';
 
 /** What every form field takes. A field subscribes to its own value, so typing renders only it. */
 export interface FieldProps<Values extends FieldValues> {
@@ -24,6 +25,7 @@ interface FieldFrameProps extends PropsWithChildren {
 
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   useAnnouncement(error);
   return (
     <Column gap="xs">
@@ -31,7 +33,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
       {children}
       {error ? (
         <Row gap="xs">
-          <Icon name="error" size={size.smallIcon} color="error" />
+          {!isCompact && <Icon name="error" size={size.smallIcon} color="error" />}
           <Caption color="error" style={styles.error}>
             {error}
           </Caption>

@@ -4,6 +4,7 @@ import type { TextStyle } from 'react-native';
 import { createStyles, radius, size, spacing, typography } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../layout';
+import { useIsCompact } from '../useIsCompact';
 
 interface InputFrameProps extends PropsWithChildren {
   icon?: IconName;
@@ -14,9 +15,10 @@ interface InputFrameProps extends PropsWithChildren {
 
 export function InputFrame({ icon, trailing, isFocused, isInvalid, children }: InputFrameProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <Row gap="sm" style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
-      {icon && <Icon name={icon} size={22} />}
+      {icon && !isCompact && <Icon name={icon} size={22} />}
       {children}
       {trailing}
     </Row>

@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { describeProblem, getProblem } from '../../services/api/failure';
 import { useIsOnline } from '../../store/hooks';
-import { Caption } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { HelpLineButton } from '../HelpLineButton';
 import { Column } from '../layout';
 import { Notice } from '../Notice';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** The state that a mutation hook returns. */
 export interface MutationState {
@@ -35,6 +36,14 @@ export function SubmitButton<Values extends FieldValues>({
   const isOnline = useIsOnline();
   const problem = getProblem(mutation.error);
   const needsRetry = isOnline && mutation.error !== undefined && !problem;
+  const offlineMessage = isOnline ? undefined : t('common.offline.cannotSubmit');
+  useAnnouncement(offlineMessage);
+
+  // On a small phone, the keyboard and the failure's notice together would cover the form.
+  const hasFormError = mutation.error !== undefined && !problem?.fieldErrors?.length;
+  useEffect(() => {
+    if (hasFormError) Keyboard.dismiss();
+  }, [hasFormError]);
 
   useEffect(() => {
     problem?.fieldErrors?.forEach(({ field, code }, index) =>
@@ -57,7 +66,7 @@ export function SubmitButton<Values extends FieldValues>({
           message={t('common.failure.submitMessage')}
         />
       )}
-      {!isOnline && <Caption isCentered>{t('common.offline.cannotSubmit')}</Caption>}
+      {offlineMessage && <Notice tone="warning" icon="wifi-off" title={offlineMessage} />}
       <Button
         {...buttonProps}
         {...(needsRetry && { icon: 'refresh', label: t('common.retry') })}

@@ -7,6 +7,7 @@ import { countCharacters } from '../../domain/text';
 import { useTheme } from '../../theme';
 import { useRecordActivity } from '../ActivityContext';
 import { Caption } from '../AppText';
+import { getFontScalingProps } from '../fontScaling';
 import type { IconName } from '../Icon';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { InputFrame, useInputStyle } from './InputFrame';
@@ -100,10 +101,12 @@ export function TextField<Values extends FieldValues>({
             if (value !== '') onBlur();
           }}
           returnKeyType={inputProps.multiline ? undefined : nextName ? 'next' : 'done'}
+          // An iOS number pad has no return key, and the button that replaces it is in English.
+          inputAccessoryViewButtonLabel={t(nextName ? 'common.form.nextField' : 'common.done')}
           submitBehavior={nextName && !inputProps.multiline ? 'submit' : undefined}
           onSubmitEditing={nextName && (() => form.setFocus(nextName))}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={2}
+          {...getFontScalingProps(false)}
           style={[inputStyle, inputProps.multiline && MULTILINE_STYLE]}
           {...inputProps}
         />
