@@ -70,7 +70,7 @@ def parse_cells(header: Header, line_number: int, cells: list[str]) -> Values:
 def validate_line(
     kind: ImportKind[Any], header: Header, line_number: int, cells: list[str]
 ) -> tuple[str, Any]:
-    """Return the key and the validated row. Raises InvalidFileError with one message a refused cell."""
+    """Return the key and the validated row, or raise InvalidFileError for its refused cells."""
 
     def describe_error(details: ErrorDetails) -> str:
         location = to_snake(str(details["loc"][-1])) if details["loc"] else ""
