@@ -1,5 +1,5 @@
 /** The switch that makes the in-memory API fail or wait. */
-import { delay, http, HttpResponse } from 'msw';
+import { delay, getResponse, http, HttpResponse, type RequestHandler } from 'msw';
 
 import type { Problem } from '../../src/services/api/generated';
 import { buildUrl, createProblemResponse } from './support';
@@ -14,6 +14,8 @@ export interface Fault {
   /** 0 drops the connection. Without a status, the route answers after the delay. */
   status?: number;
   problem?: Partial<Problem>;
+  /** The route runs first, as when only its response is lost. */
+  isAfterRoute?: boolean;
 }
 
 const DEFAULT_CODES: Record<number, Problem['code']> = {
@@ -22,7 +24,7 @@ const DEFAULT_CODES: Record<number, Problem['code']> = {
   423: 'registration_locked',
 };
 
-export function createFaultHandler(getFault: () => Fault | undefined) {
+export function createFaultHandler(getFault: () => Fault | undefined, routes: RequestHandler[]) {
   return http.all(buildUrl('/*'), async ({ request }) => {
     const fault = getFault();
     if (!fault) return;
@@ -31,6 +33,7 @@ export function createFaultHandler(getFault: () => Fault | undefined) {
 
     if (delayMs) await (delayMs === Infinity ? new Promise(() => {}) : delay(delayMs));
     if (status === undefined) return;
+    if (fault.isAfterRoute) await getResponse(routes, request.clone());
     return status === 0
       ? HttpResponse.error()
       : createProblemResponse(status, DEFAULT_CODES[status] ?? 'internal_error', problem);

@@ -1,5 +1,5 @@
 /** What a user does on the request form. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { RequestFormParams } from '../screens/requests/form/formValues';
 import { renderScreen } from './renderScreen';
@@ -22,18 +22,18 @@ export async function pressLabel(label: string | RegExp): Promise<void> {
   await act(async () => fireEvent.press(element));
 }
 
-export async function typeText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 export async function takePhoto(): Promise<void> {
   await pressText('Adicionar');
   await pressText('Tirar foto');
 }
 
-export async function submitForm(): Promise<void> {
+export async function openReview(): Promise<void> {
   await pressText('Revisar e enviar');
+  await waitFor(() => expect(screen.getByLabelText('Enviar pedido')).toBeEnabled());
+}
+
+export async function submitForm(): Promise<void> {
+  await openReview();
   await pressText('Enviar pedido');
 }
 

@@ -42,6 +42,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Hermes has no Intl.PluralRules, so i18next uses its fallback rule on a phone.
+Reflect.deleteProperty(Intl, 'PluralRules');
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // React Native sets this at start-up, and React Navigation runs its layout effects late without it.

@@ -22,6 +22,16 @@ async function submitRequest(page: Page): Promise<void> {
   await pressButton(page, 'Enviar pedido');
 }
 
+async function leaveEditedForm(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'Não', exact: true }).click();
+  await pressButton(page, 'Voltar');
+}
+
+async function keepDraft(page: Page): Promise<void> {
+  await leaveEditedForm(page);
+  await pressButton(page, 'Guardar e sair');
+}
+
 export const requestFormEntries: GalleryEntry[] = [
   ...buildQueryEntries(
     { name: 'services', path: '/services', expectedText: 'Benefícios' },
@@ -74,6 +84,27 @@ export const requestFormEntries: GalleryEntry[] = [
     expectedText: 'A foto não foi enviada',
   },
   {
+    name: 'request-form-leave',
+    path: FORM_PATH,
+    act: leaveEditedForm,
+    expectedText: 'Sair sem terminar?',
+  },
+  {
+    name: 'request-form-draft-offer',
+    path: FORM_PATH,
+    act: async (page) => {
+      await keepDraft(page);
+      await pressButton(page, /^Você não terminou um pedido/);
+    },
+    expectedText: 'Continuar de onde parou?',
+  },
+  {
+    name: 'request-form-draft-on-home',
+    path: FORM_PATH,
+    act: keepDraft,
+    expectedText: 'Você não terminou um pedido',
+  },
+  {
     name: 'request-form-appeal',
     path: '/services/appeal',
     arrange: ({ state }) => state.requests.push(buildDeniedRequest()),
@@ -119,6 +150,22 @@ export const requestFormEntries: GalleryEntry[] = [
       await pressButton(page, 'Revisar e enviar');
     },
     expectedText: 'Confirme que é você',
+  },
+  {
+    name: 'request-result-unsent-edits',
+    path: FORM_PATH,
+    arrange: (api) =>
+      api.setFault({ method: 'POST', path: '/requests', status: 0, isAfterRoute: true }),
+    act: async (page, api) => {
+      await submitRequest(page);
+      await findText(page, 'Não foi possível enviar').waitFor();
+      api.setFault(undefined);
+      await pressButton(page, 'Corrigir respostas');
+      await page.getByRole('radio', { name: 'Sim', exact: true }).click();
+      await pressButton(page, 'Revisar e enviar');
+      await pressButton(page, 'Enviar pedido');
+    },
+    expectedText: 'Recebemos sem as suas últimas mudanças',
   },
   {
     name: 'request-result',

@@ -48,7 +48,8 @@ export function Select({
 
   const picker = (
     <Picker
-      aria-label={label}
+      // On Android, the picker ignores `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={onChange}

@@ -1,6 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { renderScreen, setIsOnline } from '../../test/renderScreen';
+
+const HOME_PATHS = [
+  '/appointments',
+  '/benefits',
+  '/contribution-periods',
+  '/notifications/unread-count',
+  '/profile',
+  '/requests/open',
+  '/retirement-rules',
+  '/statements/latest-payments',
+];
 
 it('greets the user by first name', async () => {
   await renderScreen('Home');
@@ -33,4 +45,23 @@ it('loads on a retry after a server failure', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Pedidos abertos')).toBeOnTheScreen();
+});
+
+it('starts the calls of every card before any is answered', async () => {
+  const { api } = await renderScreen('Home', {
+    arrange: ({ api }) => api.setFault({ delayMs: Infinity }),
+  });
+
+  await waitFor(() => expect([...api.requestedPaths].sort()).toEqual(HOME_PATHS));
+});
+
+it('repeats the calls of every card on a pull', async () => {
+  const { api } = await renderScreen('Home');
+  await screen.findByText('Tempo para se aposentar');
+  api.setFault({ delayMs: Infinity });
+  api.requestedPaths.length = 0;
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() => expect(api.requestedPaths).toEqual(expect.arrayContaining(HOME_PATHS)));
 });

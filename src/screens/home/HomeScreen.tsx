@@ -7,12 +7,7 @@ import { QueryStateView } from '../../components/QueryStateView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { StatTile } from '../../components/StatTile';
 import { showTab } from '../../navigation/showTab';
-import {
-  type RequestSummary,
-  useGetProfileQuery,
-  useListOpenRequestsQuery,
-} from '../../services/api/generated';
-import { combineQueries } from '../../services/api/queryState';
+import { type RequestSummary, useGetProfileQuery } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
 import { NextAssessmentTile } from '../assessments/NextAssessmentTile';
 import { UnsentRequests } from '../requests/UnsentRequests';
@@ -21,11 +16,12 @@ import { LatestPaymentCard } from '../statements/LatestPaymentCard';
 import { TabScreen } from '../TabScreen';
 import { RequirementNotice } from './RequirementNotice';
 import { Shortcuts } from './Shortcuts';
+import { useHomeQuery } from './useHomeQuery';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const profile = useGetProfileQuery();
-  const query = combineQueries({ profile, openRequests: useListOpenRequestsQuery() });
+  const query = useHomeQuery();
 
   return (
     <TabScreen
@@ -60,7 +56,7 @@ function Greeting({ name }: { name: string }) {
   const hour = new Date(getCurrentTime()).getHours();
   const dayPeriod = hour < 5 || hour >= 18 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
   return (
-    <AppText variant="figure" color="onHeader" isSizeCapped>
+    <AppText variant="figure" color="onHeader">
       {t(`home.greeting.${dayPeriod}`, { name: name.split(' ')[0] })}
     </AppText>
   );

@@ -5,6 +5,7 @@ import { AppText, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Row } from '../../components/layout';
+import { useIsCompact } from '../../components/useIsCompact';
 import { showTab } from '../../navigation/showTab';
 import { createStyles, spacing } from '../../theme';
 
@@ -24,6 +25,7 @@ export function Shortcuts() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <>
       <Heading>{t('home.shortcuts.title')}</Heading>
@@ -31,7 +33,7 @@ export function Shortcuts() {
         {SHORTCUTS.map(({ name, icon, routeName }) => (
           <Card
             key={name}
-            style={styles.shortcut}
+            style={[styles.shortcut, isCompact && styles.compactShortcut]}
             onPress={() =>
               routeName === 'Services'
                 ? showTab(navigation, routeName)
@@ -39,7 +41,7 @@ export function Shortcuts() {
             }
           >
             <IconTile name={icon} />
-            <AppText variant="label" isCentered style={styles.label}>
+            <AppText variant="label" isCentered={!isCompact} style={styles.label}>
               {t(`home.shortcuts.${name}`)}
             </AppText>
           </Card>
@@ -57,6 +59,7 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  compactShortcut: { width: '100%', flexDirection: 'row', paddingHorizontal: spacing.md },
   // Three equal columns at 360 points and wider. A label that needs more room wraps the row.
   label: { minWidth: 96 },
 }));

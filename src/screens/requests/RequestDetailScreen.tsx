@@ -13,13 +13,16 @@ import { CancelRequest } from './detail/CancelRequest';
 import { ResultDialog } from './detail/ResultDialog';
 import { StatusNotice } from './detail/StatusNotice';
 import { Timeline } from './detail/Timeline';
+import { UnsentEditsDialog } from './detail/UnsentEditsDialog';
 import { countAcceptedPhotos } from './documents/documentValues';
 
 export function RequestDetailScreen({ route, navigation }: RouteProps<'RequestDetail'>) {
   const { t } = useTranslation();
-  const { requestId, isJustSubmitted } = route.params;
+  const { requestId, isJustSubmitted, hasUnsentEdits } = route.params;
   const query = useGetRequestQuery({ requestId });
   const { currentData } = query;
+  const closeDialog = () =>
+    navigation.setParams({ isJustSubmitted: undefined, hasUnsentEdits: undefined });
 
   return (
     <Screen
@@ -35,11 +38,10 @@ export function RequestDetailScreen({ route, navigation }: RouteProps<'RequestDe
             <Timeline request={request} />
             <DocumentsCard request={request} />
             {request.status === 'submitted' && <CancelRequest requestId={requestId} />}
-            {isJustSubmitted && (
-              <ResultDialog
-                request={request}
-                onDismiss={() => navigation.setParams({ isJustSubmitted: undefined })}
-              />
+            {hasUnsentEdits ? (
+              <UnsentEditsDialog request={request} onDismiss={closeDialog} />
+            ) : (
+              isJustSubmitted && <ResultDialog request={request} onDismiss={closeDialog} />
             )}
           </>
         )}

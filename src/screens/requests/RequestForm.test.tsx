@@ -2,14 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDeniedRequest, buildRequest } from '../../../dev/memoryApi/requestData';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
+import { fillField } from '../../test/formActions';
 import { setIsOnline } from '../../test/renderScreen';
 import {
+  openReview,
   pressLabel,
   pressText,
   renderForm,
   submitForm,
   takePhoto,
-  typeText,
   waitForResult,
 } from '../../test/requestForm';
 
@@ -20,6 +21,11 @@ const LOAN_BLOCK = {
 const BANK_CHANGE = {
   serviceCode: 'change_bank_account',
   answers: { bankCode: '1', branch: '123', account: '12.345 x', accountKind: 'savings' },
+};
+const RETIREMENT = {
+  serviceCode: 'retirement_age',
+  answers: { ruralTime: 'no', militaryTime: 'no', publicServiceTime: 'no' },
+  periodReview: { periods: [] },
 };
 
 describe('answers', () => {
@@ -39,8 +45,8 @@ describe('answers', () => {
     const getOtherProps = () => screen.getByLabelText('CPF de quem faleceu').props;
     const propsBeforeTyping = getOtherProps();
 
-    await typeText('Nome completo de quem faleceu', 'O');
-    await typeText('Nome completo de quem faleceu', 'Ot');
+    await fillField('Nome completo de quem faleceu', 'O');
+    await fillField('Nome completo de quem faleceu', 'Ot');
 
     expect(getOtherProps()).toBe(propsBeforeTyping);
   });
@@ -79,8 +85,7 @@ describe('answers', () => {
 describe('review', () => {
   it('goes back to the form with its answers', async () => {
     await renderForm(LOAN_BLOCK);
-    await pressText('Revisar e enviar');
-    await screen.findByText('Confira antes de enviar');
+    await openReview();
 
     await pressLabel('Voltar');
 
@@ -89,7 +94,7 @@ describe('review', () => {
 
   it('creates one request for a double tap', async () => {
     const { api } = await renderForm(LOAN_BLOCK, ({ api }) => api.state.requests.splice(0));
-    await pressText('Revisar e enviar');
+    await openReview();
     const button = await screen.findByText('Enviar pedido');
 
     await act(async () => {
@@ -101,9 +106,27 @@ describe('review', () => {
     expect(api.state.requests).toHaveLength(1);
   });
 
+  it('is not skipped by a double tap on the button that opens it', async () => {
+    await renderForm(LOAN_BLOCK);
+
+    await pressText('Revisar e enviar');
+
+    expect(screen.getByLabelText('Enviar pedido')).toBeDisabled();
+  });
+
+  it('is the last step of a retirement application', async () => {
+    await renderForm(RETIREMENT);
+    await screen.findByText('Passo 3 de 4 · Seus dados');
+    await takePhoto();
+
+    await openReview();
+
+    expect(screen.getByText('Passo 4 de 4 · Revisão')).toBeOnTheScreen();
+  });
+
   it('cannot be sent offline', async () => {
     await renderForm(LOAN_BLOCK);
-    await pressText('Revisar e enviar');
+    await openReview();
 
     await setIsOnline(false);
 
@@ -137,8 +160,8 @@ describe('review', () => {
   it('sends canonical answers with the password', async () => {
     const { api } = await renderForm(BANK_CHANGE);
     await takePhoto();
-    await pressText('Revisar e enviar');
-    await typeText('Sua senha do Amparo', SEEDED_USER.password);
+    await openReview();
+    await fillField('Sua senha do Amparo', SEEDED_USER.password);
 
     await pressText('Enviar pedido');
 
@@ -150,8 +173,8 @@ describe('review', () => {
   it('keeps the password out of the store', async () => {
     const { store } = await renderForm(BANK_CHANGE);
     await takePhoto();
-    await pressText('Revisar e enviar');
-    await typeText('Sua senha do Amparo', 'senha-errada1');
+    await openReview();
+    await fillField('Sua senha do Amparo', 'senha-errada1');
 
     await pressText('Enviar pedido');
 
@@ -160,17 +183,53 @@ describe('review', () => {
   });
 
   it('links to the first retirement request when a second is refused', async () => {
-    const answers = { ruralTime: 'no', militaryTime: 'no', publicServiceTime: 'no' };
     const first = buildRequest({ serviceCategory: 'retirement', protocol: '202600000001' });
-    await renderForm(
-      { serviceCode: 'retirement_age', answers, periodReview: { periods: [] } },
-      ({ api }) => api.state.requests.push(first),
-    );
+    await renderForm(RETIREMENT, ({ api }) => api.state.requests.push(first));
     await takePhoto();
     await submitForm();
 
     await pressText('Ver o pedido aberto');
 
     expect(await screen.findByText('Protocolo 2026 0000 0001')).toBeOnTheScreen();
+  });
+});
+
+describe('result', () => {
+  async function submitWithLostResponse() {
+    const { api } = await renderForm(LOAN_BLOCK);
+    api.setFault({ method: 'POST', path: '/requests', status: 0, isAfterRoute: true });
+    await submitForm();
+    await screen.findByText('Não foi possível enviar');
+    api.setFault(undefined);
+  }
+
+  it('hides the screen behind its dialog from screen readers', async () => {
+    await renderForm(LOAN_BLOCK);
+
+    await submitForm();
+
+    await waitForResult();
+    expect(screen.queryByText('Andamento')).toBeNull();
+    expect(screen.getByText('Andamento', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('is a plain success for an unedited retry after a lost response', async () => {
+    await submitWithLostResponse();
+
+    await pressText('Tentar de novo');
+
+    expect(await waitForResult()).toBeOnTheScreen();
+  });
+
+  it('leads to the first answers for an edited retry after a lost response', async () => {
+    await submitWithLostResponse();
+    await pressText('Corrigir respostas');
+    await fillField('Número do benefício', '9876543210');
+
+    await submitForm();
+    await screen.findByText('Recebemos sem as suas últimas mudanças');
+    await pressText('Ver o que foi enviado');
+
+    expect(await screen.findByText('012.345.678-9')).toBeOnTheScreen();
   });
 });

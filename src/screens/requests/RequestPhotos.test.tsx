@@ -2,13 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { UNREADABLE_URI } from '../../../dev/fakes/photos';
+import { fillField } from '../../test/formActions';
 import {
   pressLabel,
   pressText,
   renderForm,
   submitForm,
   takePhoto,
-  typeText,
   waitForResult,
 } from '../../test/requestForm';
 
@@ -118,7 +118,7 @@ describe('draft', () => {
 
   it('gets the photo that was taken while Android killed the app', async () => {
     const { adapters, restartApp } = await renderForm(CERTIFICATE);
-    await typeText(BODY_LABEL, 'Prefeitura de Ouro Preto');
+    await fillField(BODY_LABEL, 'Prefeitura de Ouro Preto');
     adapters.photos.pickPhotos = () => new Promise(() => {});
     await takePhoto();
     await restartApp(() => adapters.photos.pendingUris.push('file:///picker/pending.jpg'));
@@ -133,7 +133,7 @@ describe('draft', () => {
 
   it('is not offered for a different pre-fill', async () => {
     await renderForm(CERTIFICATE);
-    await typeText(BODY_LABEL, 'Prefeitura de Ouro Preto');
+    await fillField(BODY_LABEL, 'Prefeitura de Ouro Preto');
     await pressLabel('Voltar');
     await pressText('Guardar e sair');
 

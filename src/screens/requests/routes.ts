@@ -13,7 +13,7 @@ export type RequestsParams = {
     appealedRequestId?: string;
     periodReview?: PeriodReviewSubmission;
   };
-  RequestDetail: { requestId: string; isJustSubmitted?: boolean };
+  RequestDetail: { requestId: string; isJustSubmitted?: boolean; hasUnsentEdits?: boolean };
   RequestAnswers: { requestId: string };
   SendDocuments: { requestId: string };
 };

@@ -4,8 +4,8 @@ import { Screen, type ScreenProps } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 
 const STEP_NUMBERS = { estimateStep: 1, reviewStep: 2 };
-/** The last step is the request form. */
-const STEP_COUNT = 3;
+/** The last two steps are the request form and its review. */
+export const APPLICATION_STEP_COUNT = 4;
 
 interface ApplicationStepProps extends Omit<ScreenProps, 'title'> {
   /** Absent when the application cannot proceed. */
@@ -21,7 +21,7 @@ export function ApplicationStep({ step, ...screenProps }: ApplicationStepProps) 
         step && (
           <StepIndicator
             stepNumber={STEP_NUMBERS[step]}
-            stepCount={STEP_COUNT}
+            stepCount={APPLICATION_STEP_COUNT}
             name={t(`retirement.application.${step}`)}
           />
         )

@@ -18,6 +18,7 @@ import { PhotoField } from '../photos/PhotoField';
 import { buildPhotoValues, usePhotoDraft } from '../photos/usePhotoDraft';
 import { usePhotoSubmission } from '../photos/usePhotoSubmission';
 import {
+  containsDocuments,
   countAcceptedPhotos,
   countReplacements,
   DOCUMENTS_FIELD_KEY,
@@ -45,22 +46,36 @@ export function DocumentsForm({ request }: { request: RequestDetail }) {
   const [addAttachments] = useAddAttachmentsMutation();
   const { submission, submitForm } = usePhotoSubmission(uploader);
 
-  const sendDocuments = handlePhotoFormSubmit(form, async ({ note, replacedUploadIds }) => {
-    const updatedRequest = await submitForm(({ [DOCUMENTS_FIELD_KEY]: uploadIds = [] }) =>
-      addAttachments({
-        requestId: request.id,
-        'Idempotency-Key': draft.idempotencyKey,
-        documentSubmission: {
-          uploadIds,
-          replacedUploadIds: countReplacements(request, uploadIds.length) ? replacedUploadIds : [],
-          note: note.trim(),
-        },
-      }).unwrap(),
+  const sendDocuments = async (uploadIds: string[], values: DocumentValues) => {
+    const documentSubmission = {
+      uploadIds,
+      replacedUploadIds: countReplacements(request, uploadIds.length)
+        ? values.replacedUploadIds
+        : [],
+      note: values.note.trim(),
+    };
+    const updatedRequest = await addAttachments({
+      requestId: request.id,
+      'Idempotency-Key': draft.idempotencyKey,
+      documentSubmission,
+    }).unwrap();
+    return {
+      request: updatedRequest,
+      hasUnsentEdits: !containsDocuments(updatedRequest, documentSubmission),
+    };
+  };
+
+  const submitDocuments = handlePhotoFormSubmit(form, async (values) => {
+    const result = await submitForm((photos) =>
+      sendDocuments(photos[DOCUMENTS_FIELD_KEY] ?? [], values),
     );
-    if (!updatedRequest) return;
+    if (!result) return;
+    const { hasUnsentEdits } = result;
     draft.deleteDraft();
-    showToast({ tone: 'success', title: t('requests.documents.done') });
-    navigation.dispatch(StackActions.popTo('RequestDetail', { requestId: request.id }));
+    if (!hasUnsentEdits) showToast({ tone: 'success', title: t('requests.documents.done') });
+    navigation.dispatch(
+      StackActions.popTo('RequestDetail', { requestId: request.id, hasUnsentEdits }),
+    );
   });
 
   return (
@@ -73,7 +88,7 @@ export function DocumentsForm({ request }: { request: RequestDetail }) {
           label={t('requests.documents.submit')}
           mutation={submission}
           form={form}
-          onPress={sendDocuments}
+          onPress={submitDocuments}
         />
       }
     >

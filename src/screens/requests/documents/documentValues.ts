@@ -1,5 +1,6 @@
+import { normalizeAnswer } from '../../../domain/answerFormats';
 import { isOpenStatus } from '../../../domain/requests';
-import type { RequestDetail } from '../../../services/api/generated';
+import type { DocumentSubmission, RequestDetail } from '../../../services/api/generated';
 import { MAX_PHOTO_COUNT } from '../../../services/api/uploads';
 import type { PhotoValues } from '../photos/photoUploader';
 
@@ -20,4 +21,14 @@ export function countAcceptedPhotos({ status, photos }: RequestDetail): number {
 export function countReplacements({ status, photos }: RequestDetail, newPhotoCount: number) {
   const excessCount = photos.length + newPhotoCount - MAX_PHOTO_COUNT;
   return status === 'pending_requirement' ? Math.max(excessCount, 0) : 0;
+}
+
+/** Tells whether `request` has the photos of `submission`, and its note as the latest one. */
+export function containsDocuments(request: RequestDetail, submission: DocumentSubmission): boolean {
+  const storedIds = request.photos.map(({ uploadId }) => uploadId);
+  const storedNote = request.events.filter(({ kind }) => kind === 'documents_sent').at(-1)?.message;
+  return (
+    submission.uploadIds.every((uploadId) => storedIds.includes(uploadId)) &&
+    normalizeAnswer(storedNote ?? '', 'plain') === normalizeAnswer(submission.note ?? '', 'plain')
+  );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
@@ -7,35 +6,39 @@ import { Card } from '../../../components/Card';
 import { PasswordField } from '../../../components/form/PasswordField';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useAppForm } from '../../../components/form/useAppForm';
-import { Screen } from '../../../components/Screen';
-import { StepIndicator } from '../../../components/StepIndicator';
 import { useBackInterception } from '../../../components/useBackInterception';
 import { getProblem } from '../../../services/api/failure';
-import { type PhotoFormField, useCreateRequestMutation } from '../../../services/api/generated';
-import { draftDeleted } from '../../../store/draftsSlice';
-import { useAppDispatch } from '../../../store/hooks';
-import { PERIOD_REVIEW_DRAFT_KEY } from '../../retirement/periodReviewDraft';
+import type { PhotoFormField } from '../../../services/api/generated';
 import { AnswersCard } from '../AnswersCard';
 import { PeriodReviewSummary } from '../PeriodReview';
 import { DraftPhoto } from '../photos/DraftPhoto';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import type { PhotoUploader } from '../photos/photoUploader';
-import { usePhotoSubmission } from '../photos/usePhotoSubmission';
 import { AppealedRequestCard } from './AppealedRequest';
-import type { StepProps } from './FormStep';
 import { getPhotoFields, parseAnswers } from './formValues';
 import { RefusalAction } from './RefusalAction';
-import { showSubmittedRequest } from './showSubmittedRequest';
+import { RequestStepScreen, type StepProps } from './RequestStepScreen';
+import { useRequestSubmission } from './useRequestSubmission';
+
+/** The submit button appears where the form's button was, under the second tap of a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 700;
+
+function useHasElapsed(durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+  return hasElapsed;
+}
 
 export function ReviewStep(props: StepProps & { onEdit: () => void }) {
-  const { service, params, form, draft, uploader, onEdit } = props;
+  const { service, params, form, uploader, onEdit } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const canSubmit = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
   // Its own form, so that the draft never holds it.
   const passwordForm = useAppForm({ password: '' });
-  const [createRequest] = useCreateRequestMutation();
-  const { submission, submitForm } = usePhotoSubmission(uploader);
+  const { submission, submitRequest } = useRequestSubmission(props);
   const problem = getProblem(submission.error);
   const { answers: typedAnswers, contactPreference, appealedRequestId } = form.getValues();
   const answers = parseAnswers(service, typedAnswers);
@@ -49,36 +52,12 @@ export function ReviewStep(props: StepProps & { onEdit: () => void }) {
     if (hasRefusedAnswer) onEdit();
   }, [hasRefusedAnswer, onEdit]);
 
-  const submitRequest = passwordForm.handleSubmit(async ({ password }) => {
-    const request = await submitForm((photos) =>
-      createRequest({
-        'Idempotency-Key': draft.idempotencyKey,
-        requestSubmission: {
-          serviceTypeId: service.id,
-          answers: Object.fromEntries(answers.map(({ key, value }) => [key, value])),
-          photos,
-          contactPreference,
-          appealedRequestId: appealedRequestId || undefined,
-          periodReview: params.periodReview,
-          password: password || undefined,
-        },
-      }).unwrap(),
-    );
-    if (!request) return;
-    draft.deleteDraft();
-    if (params.periodReview) dispatch(draftDeleted(PERIOD_REVIEW_DRAFT_KEY));
-    navigation.dispatch(showSubmittedRequest(request.id));
-  });
-
   return (
-    <Screen
-      title={service.name}
-      subtitle={params.periodReview ? undefined : t('requests.review.subtitle')}
-      headerContent={
-        params.periodReview && (
-          <StepIndicator stepNumber={4} stepCount={4} name={t('requests.review.stepName')} />
-        )
-      }
+    <RequestStepScreen
+      service={service}
+      params={params}
+      subtitle={t('requests.review.subtitle')}
+      step="review"
       footer={
         <>
           <SubmitButton
@@ -86,7 +65,8 @@ export function ReviewStep(props: StepProps & { onEdit: () => void }) {
             label={t('requests.review.submit')}
             mutation={submission}
             form={form}
-            onPress={submitRequest}
+            isDisabled={!canSubmit}
+            onPress={passwordForm.handleSubmit(({ password }) => submitRequest(password))}
           />
           {problem && <RefusalAction problem={problem} serviceCode={service.code} />}
         </>
@@ -116,7 +96,7 @@ export function ReviewStep(props: StepProps & { onEdit: () => void }) {
           />
         </Card>
       )}
-    </Screen>
+    </RequestStepScreen>
   );
 }
 

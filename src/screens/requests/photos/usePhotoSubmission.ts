@@ -1,12 +1,19 @@
 import { useRef, useState } from 'react';
 
+import type { MutationState } from '../../../components/form/SubmitButton';
 import { getProblem } from '../../../services/api/failure';
 import type { RequestDetail } from '../../../services/api/generated';
 import { cacheRequest } from '../../../services/api/requests';
 import { useAppDispatch } from '../../../store/hooks';
 import type { PhotoUploader } from './photoUploader';
 
-type SendForm = (uploadIdsByField: Record<string, string[]>) => Promise<RequestDetail>;
+export interface SubmissionResult {
+  request: RequestDetail;
+  /** An earlier attempt had arrived, and the server ignored what the user changed afterwards. */
+  hasUnsentEdits: boolean;
+}
+
+type SendForm = (uploadIdsByField: Record<string, string[]>) => Promise<SubmissionResult>;
 
 async function sendWithUploads(uploader: PhotoUploader, sendForm: SendForm) {
   try {
@@ -22,20 +29,18 @@ async function sendWithUploads(uploader: PhotoUploader, sendForm: SendForm) {
 /** Sends a form once its photos have arrived. `submission` is SubmitButton's `mutation`. */
 export function usePhotoSubmission(uploader: PhotoUploader) {
   const dispatch = useAppDispatch();
-  const [submission, setSubmission] = useState<{ isLoading: boolean; error?: unknown }>({
-    isLoading: false,
-  });
+  const [submission, setSubmission] = useState<MutationState>({ isLoading: false });
   const isRunningRef = useRef(false);
 
-  /** Returns the request, or undefined after a failure and for the second tap of a double tap. */
-  const submitForm = async (sendForm: SendForm): Promise<RequestDetail | undefined> => {
+  /** Returns undefined after a failure and for the second tap of a double tap. */
+  const submitForm = async (sendForm: SendForm): Promise<SubmissionResult | undefined> => {
     if (isRunningRef.current) return undefined;
     isRunningRef.current = true;
     setSubmission({ isLoading: true });
     try {
-      const request = await sendWithUploads(uploader, sendForm);
-      dispatch(cacheRequest(request));
-      return request;
+      const result = await sendWithUploads(uploader, sendForm);
+      dispatch(cacheRequest(result.request));
+      return result;
     } catch (error) {
       isRunningRef.current = false;
       setSubmission({ isLoading: false, error });
