@@ -18,7 +18,7 @@ from amparo.clock import get_current_time
 from amparo.settings import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
-POOL_TIMEOUT_SECONDS = 10
+POOL_TIMEOUT_SECONDS = 7
 
 Result = TypeVar("Result")
 Executor = AsyncConnection | AsyncSession
@@ -51,6 +51,23 @@ class Base(DeclarativeBase):
     }
 
 
+def build_connect_arguments(statement_timeout_seconds: int | None) -> dict[str, object]:
+    if statement_timeout_seconds is None:
+        return {"timeout": CONNECT_TIMEOUT_SECONDS}
+    return {
+        "timeout": CONNECT_TIMEOUT_SECONDS,
+        # The driver enforces this one, so it also applies to a server that has stopped answering.
+        "command_timeout": statement_timeout_seconds,
+        # These release the locks of a transaction whose client a network partition has cut off.
+        # Only the keepalives detect a partition in the middle of a statement's messages.
+        "server_settings": {
+            "idle_in_transaction_session_timeout": f"{2 * statement_timeout_seconds}s",
+            "tcp_keepalives_idle": "30",
+            "tcp_keepalives_interval": "5",
+        },
+    }
+
+
 class Database:
     """The process's engines. They are available inside `open()`."""
 
@@ -58,7 +75,9 @@ class Database:
     _transaction_engine: AsyncEngine
 
     @asynccontextmanager
-    async def open(self, *, pooled: bool = True) -> AsyncIterator[None]:
+    async def open(
+        self, *, pooled: bool = True, statement_timeout_seconds: int | None = None
+    ) -> AsyncIterator[None]:
         settings = get_settings()
         pool_options: dict[str, Any] = (
             {
@@ -73,7 +92,7 @@ class Database:
             settings.build_database_url("asyncpg"),
             isolation_level="AUTOCOMMIT",
             hide_parameters=True,
-            connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args=build_connect_arguments(statement_timeout_seconds),
             **pool_options,
         )
         self._autocommit_engine = engine
@@ -111,27 +130,33 @@ async def provide_transaction() -> AsyncIterator[AsyncSession]:
 
 
 # scope="function" commits and releases the connection before the response is sent.
-# Declare the caller before ReadConnection in a route: authentication needs a connection of its
-# own, and waiting for one while holding another can deadlock the pool.
+# Pair ReadConnection with ReadingCaller: CurrentCaller checks out a connection of its own, and
+# waiting for one while holding another can deadlock the pool.
 ReadConnection = Annotated[AsyncConnection, Depends(provide_read_connection, scope="function")]
 Transaction = Annotated[AsyncSession, Depends(provide_transaction, scope="function")]
 
 
-def run_with_database(operation: Callable[[], Awaitable[Result]]) -> Result:
+def run_with_database(
+    operation: Callable[[], Awaitable[Result]], *, statement_timeout_seconds: int | None = None
+) -> Result:
     """Run `operation` from synchronous code: a Celery task or a command."""
 
     async def run_operation() -> Result:
-        async with database.open(pooled=False):
+        async with database.open(pooled=False, statement_timeout_seconds=statement_timeout_seconds):
             return await operation()
 
     return asyncio.run(run_operation())
 
 
-def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
+def run_in_transaction(
+    operation: Callable[[AsyncSession], Awaitable[Result]],
+    *,
+    statement_timeout_seconds: int | None = None,
+) -> Result:
     """Run `operation` in one transaction from synchronous code."""
 
     async def run_operation() -> Result:
         async with database.begin() as session:
             return await operation(session)
 
-    return run_with_database(run_operation)
+    return run_with_database(run_operation, statement_timeout_seconds=statement_timeout_seconds)

@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory amparo.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,10 +15,17 @@ from amparo.notifications.listener import listen_for_updates
 from amparo.routes import APP_ROUTERS, operator_router
 from amparo.settings import get_settings
 
+# With the pool's timeout and 2 s to close a dead connection, a 503 precedes the app's 15 s timeout.
+STATEMENT_TIMEOUT_SECONDS = 5
+
 
 @asynccontextmanager
 async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
-    async with database.open(), listen_for_updates():
+    async with (
+        database.open(statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS),
+        listen_for_updates(),
+    ):
+        gc.freeze()  # Otherwise each full collection pauses to visit every object of the imports.
         yield
 
 

@@ -15,6 +15,16 @@ from amparo.logs import log_exception
 from amparo.schemas import FieldErrorCode
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
+MAX_FIELD_ERROR_COUNT = 100
+
+TRANSIENT_SQLSTATE_PREFIXES = (
+    "08",  # Connection exception.
+    "25006",  # Read-only transaction: the server is a standby.
+    "40",  # Deadlock or serialization failure.
+    "53",  # Insufficient resources: connections, memory or disk.
+    "57",  # Operator intervention: starting up, shutting down or cancelled.
+    "58",  # I/O error.
+)
 
 ERRORS_BY_STATUS: dict[int, type[errors.ApiError]] = {
     404: errors.NotFoundError,
@@ -56,9 +66,12 @@ def convert_validation_error(details: ErrorDetails) -> errors.FieldError:
 
 def is_dependency_failure(error: Exception) -> bool:
     """Tell whether `error` comes from an unreachable database or disk, so a retry may succeed."""
-    if isinstance(error, DBAPIError) and error.connection_invalidated:
+    if isinstance(error, OSError | InterfaceError | PoolTimeoutError):
         return True
-    return isinstance(error, OSError | InterfaceError | PoolTimeoutError)
+    if not isinstance(error, DBAPIError):
+        return False
+    sqlstate = getattr(error.orig, "sqlstate", None) or ""
+    return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
 
 
 def render_unexpected_error(error: Exception) -> Response:
@@ -75,7 +88,7 @@ def add_problem_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
-        field_errors = map(convert_validation_error, error.errors())
+        field_errors = map(convert_validation_error, error.errors()[:MAX_FIELD_ERROR_COUNT])
         return render_problem(errors.InvalidFieldsError(*field_errors))
 
     @app.exception_handler(HTTPException)
