@@ -1,4 +1,4 @@
-"""The outbox: work that commits with a business transaction and runs until it succeeds."""
+"""The outbox: work that commits with a business transaction and is retried when it fails."""
 
 from collections.abc import Awaitable, Callable, Mapping
 from datetime import timedelta
@@ -8,10 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.clock import get_current_time
 from amparo.database import database
+from amparo.jobs.errors import PermanentJobError
 from amparo.jobs.models import Job
 from amparo.logs import log_exception
 
 MAX_RETRY_DELAY_SECONDS = 300
+MAX_JOB_AGE = timedelta(days=7)
 
 JobHandler = Callable[..., Awaitable[None]]
 """Called as `handler(session, **arguments)`. It may run again after a crash."""
@@ -19,6 +21,18 @@ JobHandler = Callable[..., Awaitable[None]]
 
 def enqueue_job(session: AsyncSession, name: str, **arguments: str) -> None:
     session.add(Job(name=name, arguments=arguments))
+
+
+async def record_failure(session: AsyncSession, *, job: Job, error: Exception) -> None:
+    """Schedule a retry, or delete a job that failed permanently or is older than MAX_JOB_AGE."""
+    now = get_current_time()
+    if isinstance(error, PermanentJobError) or now - job.created_at >= MAX_JOB_AGE:
+        log_exception("job_abandoned", error, job_name=job.name, job_id=str(job.id))
+        await session.delete(job)
+        return
+    log_exception("job_failed", error, job_name=job.name, job_id=str(job.id))
+    job.failure_count += 1
+    job.run_at = now + timedelta(seconds=min(2**job.failure_count, MAX_RETRY_DELAY_SECONDS))
 
 
 async def run_next_job(handlers: Mapping[str, JobHandler]) -> bool:
@@ -38,10 +52,7 @@ async def run_next_job(handlers: Mapping[str, JobHandler]) -> bool:
                 await handlers[job.name](session, **job.arguments)
         except Exception as error:
             await session.refresh(job)
-            log_exception("job_failed", error, job_name=job.name, job_id=str(job.id))
-            job.failure_count += 1
-            delay_seconds = min(2**job.failure_count, MAX_RETRY_DELAY_SECONDS)
-            job.run_at = get_current_time() + timedelta(seconds=delay_seconds)
+            await record_failure(session, job=job, error=error)
         else:
             await session.delete(job)
         return True

@@ -8,9 +8,12 @@ from email.utils import formatdate, make_msgid, parseaddr
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from amparo.jobs.errors import PermanentJobError
 from amparo.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 20
+ADDRESS_REFUSAL_CODES = {501, 550, 551, 553, 556}
+POLICY_STATUS_PREFIX = b"5.7."
 
 templates = Environment(loader=PackageLoader("amparo.mail"), undefined=StrictUndefined)
 
@@ -32,6 +35,11 @@ def build_message(*, recipient: str, template_name: str, **values: object) -> Em
     return message
 
 
+def is_address_refusal(code: int, text: bytes) -> bool:
+    """A policy refusal, such as denied relaying, may be a fault of the SMTP settings instead."""
+    return code in ADDRESS_REFUSAL_CODES and not text.startswith(POLICY_STATUS_PREFIX)
+
+
 def deliver_message(message: EmailMessage) -> None:
     settings = get_settings()
     address = (settings.smtp_host, settings.smtp_port)
@@ -46,7 +54,14 @@ def deliver_message(message: EmailMessage) -> None:
             client.starttls(context=tls_context)
         if settings.smtp_username:
             client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-        client.send_message(message)
+        try:
+            client.send_message(message)
+        except smtplib.SMTPNotSupportedError as error:
+            raise PermanentJobError("Recipient needs SMTPUTF8, which the server lacks") from error
+        except smtplib.SMTPRecipientsRefused as error:
+            if all(is_address_refusal(*reply) for reply in error.recipients.values()):
+                raise PermanentJobError("SMTP server refused the recipient's address") from error
+            raise
 
 
 async def send_mail(*, recipient: str, template_name: str, **values: object) -> None:
