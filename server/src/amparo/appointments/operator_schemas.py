@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, model_validator
 
 from amparo.appointments.models import AppointmentStatus
-from amparo.appointments.schemas import AppointmentView, SlotChoice, SlotView
+from amparo.appointments.schemas import AppointmentView, SlotChoice, SlotView, TimeOfDay
 from amparo.pagination import Page
 from amparo.requests.operator_schemas import RequesterFields
 from amparo.schemas import CalendarDate, LongText, RequestModel, ResponseModel
@@ -19,7 +19,7 @@ def check_local_time(value: time) -> time:
     return value
 
 
-LocalTime = Annotated[time, AfterValidator(check_local_time)]
+LocalTime = Annotated[TimeOfDay, AfterValidator(check_local_time)]
 LocalTimes = Annotated[list[LocalTime], Field(min_length=1, max_length=200)]
 Weekday = Annotated[int, Field(ge=1, le=7, description="ISO 8601: 1 is Monday, 7 is Sunday")]
 

@@ -1,12 +1,18 @@
 from datetime import date, datetime, time
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from amparo.appointments.models import AppointmentStatus
 from amparo.branches.schemas import BranchView
 from amparo.requests.models import EventAuthor
 from amparo.schemas import RequestModel, ResponseModel
+
+# Not OpenAPI's "time" format, which requires an offset.
+TimeOfDay = Annotated[
+    time, WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$"})
+]
 
 
 class SlotChoice(RequestModel):
@@ -20,7 +26,7 @@ class AppointmentBooking(SlotChoice):
 class StartFields(ResponseModel):
     start: datetime
     local_date: date = Field(description="The date of `start` at the branch")
-    local_time: time = Field(description="The time of `start` at the branch, as HH:MM:SS")
+    local_time: TimeOfDay = Field(description="The time of `start` at the branch, as HH:MM:SS")
 
 
 class SlotView(StartFields):

@@ -14,6 +14,7 @@ from amparo.http.problems import PROBLEM_MEDIA_TYPE
 PROBLEM_RESPONSES: dict[int | str, dict[str, Any]] = {
     "default": {"model": Problem, "description": "Problem details (RFC 9457)"}
 }
+PROBLEM_CONTENT = {PROBLEM_MEDIA_TYPE: {"schema": {"$ref": "#/components/schemas/Problem"}}}
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -38,7 +39,7 @@ def build_openapi_document(*, title: str, routers: Sequence[APIRouter]) -> dict[
     problem_schema["properties"]["code"]["enum"] = sorted(set(iterate_error_codes()))
     for operations in document["paths"].values():
         for operation in operations.values():
-            operation["responses"]["default"]["content"] = {
-                PROBLEM_MEDIA_TYPE: {"schema": {"$ref": "#/components/schemas/Problem"}}
-            }
+            for status, response in operation["responses"].items():
+                if status == "default" or status.startswith("4"):
+                    response["content"] = PROBLEM_CONTENT
     return document
