@@ -9,6 +9,8 @@ from typing import Annotated
 
 from pydantic import (
     AfterValidator,
+    AliasChoices,
+    AliasGenerator,
     BaseModel,
     ConfigDict,
     EmailStr,
@@ -26,9 +28,20 @@ from amparo.clock import get_brasilia_date
 WITHOUT_NUL = r"^[^\x00]*$"  # PostgreSQL cannot store NUL in text.
 
 
+def build_validation_alias(field_name: str) -> str | AliasChoices:
+    """Try `field_name` before its camelCase form: each attribute that a row lacks is an exception.
+
+    A one-word name stays a plain string, which a discriminator requires.
+    """
+    alias = to_camel(field_name)
+    return alias if alias == field_name else AliasChoices(field_name, alias)
+
+
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        alias_generator=AliasGenerator(
+            validation_alias=build_validation_alias, serialization_alias=to_camel
+        ),
         validate_by_name=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,

@@ -57,6 +57,24 @@ async def test_deactivated_service_is_hidden_from_users(client, operator_client)
     assert "appeal" not in await fetch_services(client)
 
 
+async def test_edit_replaces_the_cached_catalogue(client, operator_client):
+    await load_defaults()
+    await fetch_services(client)
+
+    await operator_client.put("/operator/service-types/appeal", json=DEFINITION)
+
+    assert (await fetch_services(client))["appeal"]["name"] == "Novo serviço"
+
+
+async def test_unchanged_catalogue_returns_304(client):
+    await load_defaults()
+    etag = (await client.get("/service-types")).headers["ETag"]
+
+    response = await client.get("/service-types", headers={"If-None-Match": etag})
+
+    assert response.status_code == 304
+
+
 async def test_deactivated_service_is_listed_for_operators(operator_client):
     await load_defaults()
 

@@ -40,3 +40,12 @@ async def test_activity_call_restarts_the_idle_timeout_at_once(create_client, us
     caller = await load_caller_by_token(token)
 
     assert caller.user_id == user.id
+
+
+async def test_read_refuses_a_revoked_token_that_was_decoded_before(client):
+    await client.get("/requests")
+    await client.delete("/sessions/current")
+
+    response = await client.get("/requests")
+
+    assert response.status_code == 401

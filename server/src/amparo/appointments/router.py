@@ -18,7 +18,7 @@ from amparo.clock import get_current_time
 from amparo.database import ReadConnection, Transaction
 from amparo.idempotency.dependencies import Idempotency
 from amparo.schemas import CalendarDate
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 
 AVAILABILITY_MAX_AGE_SECONDS = 30
 
@@ -30,7 +30,7 @@ availability_cache = SnapshotCache()
 
 @router.get("/appointments")
 async def list_appointments(
-    caller: CurrentCaller, connection: ReadConnection
+    caller: ReadingCaller, connection: ReadConnection
 ) -> list[AppointmentView]:
     """Up to 100 of the caller's appointments: the booked ones, then the others, newest first."""
     return await queries.load_own_appointments(connection, person_id=caller.user_id)
@@ -38,7 +38,7 @@ async def list_appointments(
 
 @router.get("/slots/availability", response_model=list[BranchAvailability])
 async def list_branch_availability(
-    _: CurrentCaller, connection: ReadConnection, request: Request
+    _: ReadingCaller, connection: ReadConnection, request: Request
 ) -> Response:
     """The next free date of every branch that has one. It lags bookings by up to 30 seconds.
 
@@ -54,7 +54,7 @@ async def list_branch_availability(
 
 @router.get("/slots/dates")
 async def list_free_dates(
-    _: CurrentCaller, connection: ReadConnection, branch_id: BranchId
+    _: ReadingCaller, connection: ReadConnection, branch_id: BranchId
 ) -> list[date]:
     """The branch's local dates that have a free slot, earliest first."""
     return await queries.load_free_dates(connection, branch_id=branch_id)
@@ -62,7 +62,7 @@ async def list_free_dates(
 
 @router.get("/slots")
 async def list_slots(
-    _: CurrentCaller,
+    _: ReadingCaller,
     connection: ReadConnection,
     branch_id: BranchId,
     local_date: Annotated[CalendarDate | None, Query(alias="localDate")] = None,

@@ -6,7 +6,7 @@ from amparo.branches.service import load_active_branches, load_municipalities
 from amparo.branches.snapshots import SnapshotCache, load_dataset_version
 from amparo.database import ReadConnection
 from amparo.schemas import StateCode
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import ReadingCaller
 
 router = APIRouter(tags=["branches"])
 
@@ -15,7 +15,7 @@ municipality_caches = {state: SnapshotCache() for state in StateCode}
 
 
 @router.get("/branches", response_model=list[BranchView])
-async def list_branches(_: CurrentCaller, connection: ReadConnection, request: Request) -> Response:
+async def list_branches(_: ReadingCaller, connection: ReadConnection, request: Request) -> Response:
     """Every active branch, with an ETag. The phone computes the distances."""
     snapshot = await branch_cache.get_snapshot(
         version=await load_dataset_version(connection, dataset=Dataset.BRANCHES),
@@ -26,7 +26,7 @@ async def list_branches(_: CurrentCaller, connection: ReadConnection, request: R
 
 @router.get("/municipalities", response_model=list[MunicipalityView])
 async def list_municipalities(
-    _: CurrentCaller, connection: ReadConnection, request: Request, state: StateCode
+    _: ReadingCaller, connection: ReadConnection, request: Request, state: StateCode
 ) -> Response:
     """The municipalities of a state, with an ETag."""
     snapshot = await municipality_caches[state].get_snapshot(

@@ -10,6 +10,7 @@ from pydantic import (
     TypeAdapter,
     model_validator,
 )
+from pydantic.alias_generators import to_camel
 
 from amparo.catalogue.formats import FORMAT_RULES, TextFormat
 from amparo.schemas import ResponseModel, ShortText
@@ -25,7 +26,8 @@ IntegerLimit = Annotated[int, Field(ge=0, le=999_999_999)]
 
 
 class BaseFormField(ResponseModel):
-    model_config = ConfigDict(extra="forbid")
+    # Operators also send these models, so OpenAPI must give their input names in camelCase.
+    model_config = ConfigDict(extra="forbid", alias_generator=to_camel)
 
     key: FieldKey
     label: ShortText

@@ -1,7 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Hashable, Sequence
 from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import Integer, Row, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +12,13 @@ from amparo.errors import NotFoundError
 
 ALL_SERVICE_TYPES = select(ServiceType.__table__).order_by(ServiceType.position, ServiceType.code)
 ACTIVE_SERVICE_TYPES = ALL_SERVICE_TYPES.where(ServiceType.active)
+# PostgreSQL changes xmin whenever a row is written, so no writer can forget to renew the version.
+ROW_VERSIONS = select(ServiceType.id, literal_column("xmin", Integer)).order_by(ServiceType.id)
+
+
+async def load_catalogue_version(executor: Executor) -> Hashable:
+    """Return a value that differs after any insert, update or delete of a service type."""
+    return tuple(await executor.execute(ROW_VERSIONS))
 
 
 async def load_service_types(

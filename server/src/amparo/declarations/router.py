@@ -6,7 +6,7 @@ from amparo.declarations.schemas import DeclarationInput, DeclarationPage, Decla
 from amparo.declarations.service import issue_declaration, load_declaration, load_declaration_page
 from amparo.idempotency.dependencies import Idempotency
 from amparo.pagination import Cursor
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 
 router = APIRouter(tags=["declarations"])
 router.include_router(verification.router)
@@ -14,7 +14,7 @@ router.include_router(verification.router)
 
 @router.get("/declarations")
 async def list_declarations(
-    caller: CurrentCaller, connection: ReadConnection, cursor: Cursor = None
+    caller: ReadingCaller, connection: ReadConnection, cursor: Cursor = None
 ) -> DeclarationPage:
     """The caller's declarations, newest first."""
     return await load_declaration_page(connection, person_id=caller.user_id, cursor=cursor)

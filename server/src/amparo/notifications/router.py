@@ -8,7 +8,7 @@ from amparo.notifications import inbox
 from amparo.notifications.schemas import InboxPage, LiveProtocol, UnreadCount
 from amparo.notifications.sockets import serve_socket
 from amparo.pagination import Cursor
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 
 router = APIRouter(tags=["notifications"])
 
@@ -20,14 +20,14 @@ class UpgradeRequiredError(ApiError):
 
 @router.get("/notifications")
 async def list_notifications(
-    caller: CurrentCaller, connection: ReadConnection, cursor: Cursor = None
+    caller: ReadingCaller, connection: ReadConnection, cursor: Cursor = None
 ) -> InboxPage:
     return await inbox.load_inbox_page(connection, person_id=caller.user_id, cursor=cursor)
 
 
 @router.get("/notifications/unread-count")
 async def count_unread_notifications(
-    caller: CurrentCaller, connection: ReadConnection
+    caller: ReadingCaller, connection: ReadConnection
 ) -> UnreadCount:
     return UnreadCount(count=await inbox.count_unread(connection, person_id=caller.user_id))
 

@@ -8,7 +8,7 @@ from amparo.idempotency.dependencies import Idempotency
 from amparo.ombudsman import service
 from amparo.ombudsman.schemas import OmbudsmanDetail, OmbudsmanMessageInput, OmbudsmanPage
 from amparo.pagination import Cursor
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 from amparo.throttling.service import Throttle
 
 SUBMISSION_THROTTLE = Throttle("ombudsman_submission", 30, timedelta(minutes=15))
@@ -18,7 +18,7 @@ router = APIRouter(tags=["ombudsman"])
 
 @router.get("/ombudsman")
 async def list_ombudsman_messages(
-    caller: CurrentCaller, connection: ReadConnection, cursor: Cursor = None
+    caller: ReadingCaller, connection: ReadConnection, cursor: Cursor = None
 ) -> OmbudsmanPage:
     """The caller's messages, newest first."""
     return await service.load_message_page(connection, person_id=caller.user_id, cursor=cursor)
@@ -26,7 +26,7 @@ async def list_ombudsman_messages(
 
 @router.get("/ombudsman/{message_id}")
 async def get_ombudsman_message(
-    caller: CurrentCaller, connection: ReadConnection, message_id: UUID
+    caller: ReadingCaller, connection: ReadConnection, message_id: UUID
 ) -> OmbudsmanDetail:
     return await service.load_message(connection, person_id=caller.user_id, message_id=message_id)
 

@@ -11,7 +11,7 @@ from amparo.profile.schemas import (
     Profile,
     ProfileUpdate,
 )
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 from amparo.throttling.service import Throttle
 
 # Three, so that a user can correct a mistyped address without waiting.
@@ -23,7 +23,7 @@ router = APIRouter(tags=["profile"])
 
 # Tagged "requests" too, because an approved request can change the bank account.
 @router.get("/profile", tags=["requests"])
-async def get_profile(caller: CurrentCaller, connection: ReadConnection) -> Profile:
+async def get_profile(caller: ReadingCaller, connection: ReadConnection) -> Profile:
     return await service.read_profile(connection, user_id=caller.user_id)
 
 

@@ -18,14 +18,14 @@ from amparo.requests.schemas import (
 )
 from amparo.requests.service import cancel_own_request, confirm_required_password, submit_request
 from amparo.requests.summaries import load_open_summaries, load_summary_page
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 
 router = APIRouter(tags=["requests"])
 
 
 @router.get("/requests", response_model=RequestPage)
 async def list_requests(
-    caller: CurrentCaller,
+    caller: ReadingCaller,
     connection: ReadConnection,
     status: RequestStatus | None = None,
     cursor: Cursor = None,
@@ -38,7 +38,7 @@ async def list_requests(
 
 
 @router.get("/requests/open", response_model=list[RequestSummary])
-async def list_open_requests(caller: CurrentCaller, connection: ReadConnection) -> Response:
+async def list_open_requests(caller: ReadingCaller, connection: ReadConnection) -> Response:
     """All of the caller's requests that are not approved, denied or cancelled."""
     summaries = await load_open_summaries(connection, person_id=caller.user_id)
     return Response(to_json(summaries), media_type="application/json")
@@ -46,7 +46,7 @@ async def list_open_requests(caller: CurrentCaller, connection: ReadConnection) 
 
 @router.get("/requests/{request_id}")
 async def get_request(
-    caller: CurrentCaller, connection: ReadConnection, request_id: UUID
+    caller: ReadingCaller, connection: ReadConnection, request_id: UUID
 ) -> RequestDetail:
     return await load_request_detail(connection, request_id=request_id, owner_id=caller.user_id)
 

@@ -4,14 +4,14 @@ from amparo.database import ReadConnection
 from amparo.retirement.periods import load_periods
 from amparo.retirement.rules import load_rule_steps
 from amparo.retirement.schemas import ContributionPeriodView, RetirementRuleView
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import ReadingCaller
 
 router = APIRouter(tags=["retirement"])
 
 
 @router.get("/contribution-periods")
 async def list_contribution_periods(
-    caller: CurrentCaller, connection: ReadConnection
+    caller: ReadingCaller, connection: ReadConnection
 ) -> list[ContributionPeriodView]:
     """All of the caller's periods, oldest first. An estimate needs every one, so none is paged."""
     rows = await load_periods(connection, person_id=caller.user_id)
@@ -20,7 +20,7 @@ async def list_contribution_periods(
 
 @router.get("/retirement-rules")
 async def list_retirement_rules(
-    _: CurrentCaller, connection: ReadConnection
+    _: ReadingCaller, connection: ReadConnection
 ) -> list[RetirementRuleView]:
     """The steps of the active rules, in the order in which the rules were created."""
     rows = await load_rule_steps(connection, include_inactive=False)

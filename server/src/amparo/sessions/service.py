@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
@@ -20,6 +21,7 @@ IDLE_TIMEOUT = timedelta(minutes=15)
 MAX_SESSION_AGE = timedelta(hours=12)
 ACTIVITY_WRITE_INTERVAL = timedelta(seconds=30)
 TOKEN_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 20_000
 
 SELECT_SESSION = select(
     UserSession.user_id, UserSession.last_active_at, UserSession.expires_at
@@ -67,7 +69,9 @@ def encode_session_token(session_id: UUID) -> str:
     return jwt.encode({"sid": str(session_id)}, signing_key, TOKEN_ALGORITHM)
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_session_id(token: str) -> UUID:
+    """Verify the signature only. Expiry and revocation are in the row that `load_caller` reads."""
     signing_key = get_settings().signing_key.get_secret_value()
     try:
         return UUID(jwt.decode(token, signing_key, [TOKEN_ALGORITHM])["sid"])

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from amparo.database import ReadConnection
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import ReadingCaller
 from amparo.statements.payments import load_latest_payments
 from amparo.statements.queries import load_statement
 from amparo.statements.schemas import LatestPayment, Statement, StatementQuery
@@ -13,7 +13,7 @@ router = APIRouter(tags=["statements"])
 
 @router.get("/statements")
 async def get_statement(
-    caller: CurrentCaller, connection: ReadConnection, query: Annotated[StatementQuery, Query()]
+    caller: ReadingCaller, connection: ReadConnection, query: Annotated[StatementQuery, Query()]
 ) -> Statement:
     """Entries, newest first, for at most 120 references.
 
@@ -25,7 +25,7 @@ async def get_statement(
 
 @router.get("/statements/latest-payments")
 async def list_latest_payments(
-    caller: CurrentCaller, connection: ReadConnection
+    caller: ReadingCaller, connection: ReadConnection
 ) -> list[LatestPayment]:
     """The newest payment of each active benefit."""
     return await load_latest_payments(connection, person_id=caller.user_id)

@@ -15,7 +15,7 @@ from amparo.errors import (
 )
 from amparo.http.middleware import MAX_PHOTO_BYTES
 from amparo.schemas import FieldErrorCode
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 from amparo.throttling.service import Throttle
 from amparo.uploads.images import sanitize_photo
 from amparo.uploads.schemas import UploadReceipt
@@ -71,7 +71,7 @@ async def create_upload(
 
 @router.get("/uploads/{upload_id}", response_class=Response, responses=PHOTO_RESPONSES)
 async def get_upload(
-    caller: CurrentCaller, connection: ReadConnection, upload_id: UUID
+    caller: ReadingCaller, connection: ReadConnection, upload_id: UUID
 ) -> Response:
     await check_upload_owner(connection, upload_id=upload_id, person_id=caller.user_id)
     return await build_photo_response(upload_id)
