@@ -58,4 +58,4 @@ async def fetch_appointment(client):
 
 async def load_notification_kinds():
     async with database.connect() as connection:
-        return set(await connection.scalars(select(Notification.kind)))
+        return list(await connection.scalars(select(Notification.kind)))

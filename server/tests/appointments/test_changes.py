@@ -47,7 +47,7 @@ async def test_cancel_returns_the_request_to_analysis(client, service_request, a
 async def test_own_cancellation_notifies_nobody(client, appointment):
     await post_action(client, appointment, "cancel")
 
-    assert await load_notification_kinds() == set()
+    assert await load_notification_kinds() == []
 
 
 async def test_cancelled_slot_can_be_booked_again(client, service_request, slots, appointment):

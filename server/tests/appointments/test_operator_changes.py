@@ -29,10 +29,10 @@ async def test_user_sees_a_late_cancellation_and_its_reason(
     assert view["changeMessage"] == "Falta de luz."
 
 
-async def test_cancellation_notifies_the_user(operator_client, appointment):
+async def test_cancellation_notifies_the_user_once(operator_client, appointment):
     await post_operator_action(operator_client, appointment, "cancel")
 
-    assert "assessment_cancelled" in await load_notification_kinds()
+    assert await load_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_late_reschedule_moves_the_booking_and_notifies_the_user(
@@ -43,7 +43,7 @@ async def test_late_reschedule_moves_the_booking_and_notifies_the_user(
     await post_operator_action(operator_client, appointment, "reschedule", slotId=slots[1]["id"])
 
     assert (await fetch_appointment(client))["localTime"] == "09:00:00"
-    assert await load_notification_kinds() == {"assessment_rescheduled"}
+    assert await load_notification_kinds() == ["assessment_rescheduled"]
 
 
 async def test_withdrawal_cancels_the_booking_and_notifies_the_user(
@@ -53,7 +53,7 @@ async def test_withdrawal_cancels_the_booking_and_notifies_the_user(
 
     assert response.json() == {"withdrawnCount": 2, "cancelledCount": 1}
     assert (await fetch_appointment(client))["status"] == "cancelled"
-    assert "assessment_cancelled" in await load_notification_kinds()
+    assert await load_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_withdrawn_slot_stays_unavailable_after_its_booking_is_cancelled(
@@ -71,7 +71,7 @@ async def test_move_to_analysis_releases_a_future_booking(
 
     assert (await fetch_appointment(client))["status"] == "cancelled"
     assert await fetch_free_times(client, branch_id) == ["08:00:00", "09:00:00"]
-    assert "assessment_cancelled" in await load_notification_kinds()
+    assert await load_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_outcome_can_follow_a_move_to_analysis(

@@ -82,14 +82,17 @@ async def cancel_appointment(
         return
     _check_booked(appointment)
     author = _authorize_change(appointment, owner_id)
-    await _resume_analysis(session, request, author=author, message=message)
+    await _resume_analysis(session, request, author=author, message=message, notifies=False)
     await _release_booking(session, appointment, request, author=author, message=message)
 
 
 async def release_future_booking(
     session: AsyncSession, *, request: ServiceRequest, message: str | None
-) -> None:
-    """Cancel the future booking of a locked request. A past one stays, awaiting its outcome."""
+) -> bool:
+    """Cancel the future booking of a locked request, and return whether there was one.
+
+    A past booking stays, awaiting its outcome.
+    """
     appointment = await session.scalar(
         select(Appointment).where(
             Appointment.request_id == request.id,
@@ -101,6 +104,7 @@ async def release_future_booking(
         await _release_booking(
             session, appointment, request, author=EventAuthor.OPERATOR, message=message
         )
+    return appointment is not None
 
 
 async def record_outcome(
@@ -116,7 +120,9 @@ async def record_outcome(
             f"Appointment {appointment_id} starts at {appointment.starts_at.isoformat()}"
         )
     appointment.status = status
-    await _resume_analysis(session, request, author=EventAuthor.OPERATOR, message=None)
+    await _resume_analysis(
+        session, request, author=EventAuthor.OPERATOR, message=None, notifies=True
+    )
 
 
 async def _lock_appointment(
@@ -209,12 +215,16 @@ async def _release_booking(
             kind=NotificationKind.ASSESSMENT_CANCELLED,
             subject_id=request.id,
             protocol=request.protocol,
-            status=request.status,
         )
 
 
 async def _resume_analysis(
-    session: AsyncSession, request: ServiceRequest, *, author: EventAuthor, message: str | None
+    session: AsyncSession,
+    request: ServiceRequest,
+    *,
+    author: EventAuthor,
+    message: str | None,
+    notifies: bool,
 ) -> None:
     # An operator may have moved the request on while a past booking awaited its outcome.
     if request.status is RequestStatus.ASSESSMENT_SCHEDULED:
@@ -224,4 +234,5 @@ async def _resume_analysis(
             status=RequestStatus.IN_ANALYSIS,
             author=author,
             message=message,
+            notifies=notifies,
         )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.appointments.service import release_future_booking
 from amparo.profile.bank_accounts import apply_bank_account_change
-from amparo.requests.models import EventAuthor, EventKind, ServiceRequest
+from amparo.requests.models import EventAuthor, EventKind, RequestStatus, ServiceRequest
 from amparo.requests.operator_schemas import DeadlineExtension, StatusMove
 from amparo.requests.transitions import (
     add_request_event,
@@ -22,6 +22,11 @@ EXTENSION_BATCH_SIZE = 500
 async def apply_operator_move(session: AsyncSession, *, request_id: UUID, move: StatusMove) -> None:
     """Move a request as an operator. Every consequence of such a move belongs here."""
     request = await lock_request(session, request_id=request_id, owner_id=None)
+    # No operator's move leads to assessment_scheduled, so none leaves a booking in force.
+    was_booking_released = await release_future_booking(
+        session, request=request, message=move.message
+    )
+    is_only_cancellation = was_booking_released and move.status is RequestStatus.IN_ANALYSIS
     await move_request(
         session,
         request=request,
@@ -29,9 +34,8 @@ async def apply_operator_move(session: AsyncSession, *, request_id: UUID, move: 
         author=EventAuthor.OPERATOR,
         message=move.message,
         due_date=move.due_date,
+        notifies=not is_only_cancellation,
     )
-    # No operator's move leads to assessment_scheduled, so none leaves a booking in force.
-    await release_future_booking(session, request=request, message=move.message)
     await apply_bank_account_change(session, request=request)
 
 

@@ -60,6 +60,7 @@ async def stage_request_event(
     kind: EventKind,
     author: EventAuthor,
     message: str | None = None,
+    notifies: bool = True,
 ) -> RequestEvent:
     """Add an event without flushing, so that a bulk action writes its rows in batches."""
     request.updated_at = get_current_time()
@@ -72,7 +73,8 @@ async def stage_request_event(
         at=request.updated_at,
     )
     session.add(event)
-    await notify_request_event(session, request=request, event=event)
+    if notifies:
+        await notify_request_event(session, request=request, event=event)
     return event
 
 
@@ -99,8 +101,12 @@ async def move_request(
     author: EventAuthor,
     message: str | None = None,
     due_date: date | None = None,
+    notifies: bool = True,
 ) -> RequestEvent:
-    """Move a locked request to `status`. `due_date` applies to a requirement."""
+    """Move a locked request to `status`. `due_date` applies to a requirement.
+
+    `notifies` is False when the caller sends a more specific notification for the same change.
+    """
     if author not in TRANSITIONS.get(request.status, {}).get(status, set()):
         raise IllegalTransitionError(
             f"{author} cannot move a request from {request.status} to {status}"
@@ -111,6 +117,13 @@ async def move_request(
         if status is RequestStatus.PENDING_REQUIREMENT
         else None
     )
-    return await add_request_event(
-        session, request=request, kind=EventKind.STATUS_CHANGED, author=author, message=message
+    event = await stage_request_event(
+        session,
+        request=request,
+        kind=EventKind.STATUS_CHANGED,
+        author=author,
+        message=message,
+        notifies=notifies,
     )
+    await session.flush()
+    return event
