@@ -28,7 +28,7 @@ export const TYPED_IDENTITY = {
   motherName: 'Lúcia Duarte',
 };
 export const AGENCY_CODE = 'K7MP-4XQA';
-export const RESET_CODE = '012345';
+const RESET_CODE = '012345';
 export const CORRECT_OPTION_INDEX = 2;
 
 const MAX_ATTEMPTS = 3;

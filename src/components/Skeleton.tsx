@@ -5,7 +5,7 @@ import { createStyles, radius } from '../theme';
 import { Card } from './Card';
 import { Column } from './layout';
 
-export function SkeletonBar({ width, height = 14 }: { width: DimensionValue; height?: number }) {
+function SkeletonBar({ width, height = 14 }: { width: DimensionValue; height?: number }) {
   return <View style={[useStyles().bar, { width, height }]} />;
 }
 

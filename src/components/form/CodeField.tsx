@@ -27,7 +27,7 @@ export function CodeField<Values extends FieldValues>({
   } = useController({
     control: form.control,
     name,
-    rules: { validate: (code) => code?.length === CODE_LENGTH || t('access.incompleteCode') },
+    rules: { validate: (code) => code?.length === CODE_LENGTH || t('common.form.incompleteCode') },
   });
 
   useEffect(() => {

@@ -54,6 +54,7 @@ export function DateField<Values extends FieldValues>({
   return (
     <>
       <TextField
+        icon="event"
         inputMode="numeric"
         placeholder={t('common.form.datePlaceholder')}
         mask={maskTypedDate}

@@ -40,7 +40,13 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
         <Heading variant="brand" color="onHeader" isSizeCapped>
           {t('common.appName')}
         </Heading>
-        <AppText variant="section" color="onHeaderSecondary" isCentered style={styles.tagline}>
+        <AppText
+          variant="section"
+          color="onHeaderSecondary"
+          isCentered
+          isSizeCapped
+          style={styles.tagline}
+        >
           {t('access.welcome.tagline')}
         </AppText>
       </Column>

@@ -88,19 +88,14 @@ export function QuestionsStep({ questionSet, onPass, onInterrupt }: QuestionsSte
       onPress={() => setQuestionIndex(questionIndex + 1)}
     />
   );
-  // SubmitButton's failure and offline messages need the whole width.
-  const footer =
-    isLastQuestion && (mutation.isError || !isOnline) ? (
-      <>
-        {forwardButton}
-        {backButton}
-      </>
-    ) : (
-      <Row wraps>
-        {backButton && <View style={styles.button}>{backButton}</View>}
-        <View style={styles.button}>{forwardButton}</View>
-      </Row>
-    );
+  // SubmitButton's notices need the footer's whole width, so the back button moves into the page.
+  const hasSubmitNotice = isLastQuestion && (mutation.isError || !isOnline);
+  const footer = (
+    <Row wraps>
+      {backButton && !hasSubmitNotice && <View style={styles.button}>{backButton}</View>}
+      <View style={styles.button}>{forwardButton}</View>
+    </Row>
+  );
 
   return (
     // The key scrolls each question to its top.
@@ -131,8 +126,11 @@ export function QuestionsStep({ questionSet, onPass, onInterrupt }: QuestionsSte
         <Caption isCentered>{t('access.questions.tip')}</Caption>
         <Caption isCentered>{t('access.questions.attemptsLeft', { count: attemptsLeft })}</Caption>
       </Column>
+      {hasSubmitNotice && backButton}
     </StepScreen>
   );
 }
 
-const useStyles = createStyles(() => ({ button: { flexGrow: 1, minWidth: '45%' } }));
+const useStyles = createStyles(() => ({
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

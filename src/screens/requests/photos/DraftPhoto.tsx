@@ -4,10 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
 import { useAdapters } from '../../../platform/environment';
-import { describeProblem, getProblem } from '../../../services/api/failure';
 import { useIsOnline } from '../../../store/hooks';
 import { createStyles, radius, size, spacing } from '../../../theme';
 import { usePhotoOwnerId } from './localPhotos';
@@ -95,21 +93,6 @@ function UploadProgress({ name, progress }: { name: string; progress: number }) 
       </View>
     </View>
   );
-}
-
-/** Explains the first failed upload among `photoIds`. */
-export function UploadFailure(props: { uploader: PhotoUploader; photoIds: string[] }) {
-  const { t } = useTranslation();
-  const { uploader, photoIds } = props;
-  const state = useSyncExternalStore(uploader.subscribe, () =>
-    photoIds.map((id) => uploader.getState(id)).find((upload) => upload?.status === 'failed'),
-  );
-  if (!state) {
-    return null;
-  }
-  const problem = getProblem(state.error);
-  const message = problem ? describeProblem(problem) : t('requests.photos.uploadFailed');
-  return <Notice tone="danger" icon="cloud-off" message={message} />;
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({

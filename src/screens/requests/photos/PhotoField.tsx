@@ -10,9 +10,10 @@ import { Notice } from '../../../components/Notice';
 import { useScrollTarget } from '../../../components/ScrollTarget';
 import { MAX_PHOTO_COUNT } from '../../../services/api/uploads';
 import { AddPhotoTile } from './AddPhotoTile';
-import { DraftPhoto, UploadFailure } from './DraftPhoto';
+import { DraftPhoto } from './DraftPhoto';
 import { PhotoGrid } from './PhotoGrid';
 import { listPhotoIds, type PhotoUploader, type PhotoValues } from './photoUploader';
+import { UploadFailure } from './UploadFailure';
 import { type PickerFailure, usePhotoPicker } from './usePhotoPicker';
 
 interface PhotoFieldProps {
