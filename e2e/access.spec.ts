@@ -1,6 +1,3 @@
-import type { Page } from '@playwright/test';
-
-import { formatDate } from '../src/domain/dates';
 import {
   type ApiClient,
   expect,
@@ -8,59 +5,16 @@ import {
   type Person,
   submitCredentials,
   test,
-  type TestDatabase,
   waitForMail,
 } from './support';
+import { requestResetCode, submitAgencyCode, submitIdentity } from './support/access';
+import { fillField, pressButton } from './support/page';
 import {
-  fillField,
-  pressButton,
-  requestResetCode,
-  submitAgencyCode,
-  submitAnswers,
-  submitIdentity,
-} from './support/access';
-
-const NEW_PASSWORD = 'jabuticaba77';
-const OPTION_COUNT = 6;
-
-async function startRegistration(page: Page, person: Person): Promise<void> {
-  await page.goto('/');
-  await pressButton(page, 'Criar conta');
-  await submitIdentity(page, {
-    ...person,
-    birthDate: formatDate(person.birthDate),
-    motherName: person.motherName ?? '',
-  });
-}
-
-/** Answers the open set, with the first `correctCount` answers right and the others wrong. */
-async function answerQuestions(
-  page: Page,
-  database: TestDatabase,
-  { person, correctCount }: { person: Person; correctCount: number },
-): Promise<void> {
-  await page.getByText('Pergunta 1 de 4').waitFor();
-  const questions = await database.query<{ correct_index: number }>(
-    `SELECT correct_index
-     FROM identity_verifications JOIN identity_questions USING (person_id)
-     WHERE person_id = $1 AND id = ANY (question_ids)
-     ORDER BY array_position(question_ids, id)`,
-    [person.id],
-  );
-  await submitAnswers(
-    page,
-    questions.map(({ correct_index: correctIndex }, index) =>
-      index < correctCount ? correctIndex : (correctIndex + 1) % OPTION_COUNT,
-    ),
-  );
-}
-
-async function submitNewAccount(page: Page): Promise<void> {
-  await fillField(page, 'E-mail', generateEmail());
-  await fillField(page, 'Senha', NEW_PASSWORD);
-  await page.getByRole('checkbox').click();
-  await pressButton(page, 'Criar minha conta');
-}
+  answerQuestions,
+  NEW_PASSWORD,
+  startRegistration,
+  submitNewAccount,
+} from './support/registration';
 
 async function issueAgencyCode(operatorApi: ApiClient, person: Person): Promise<string> {
   const path = `/operator/persons/${person.id}/registration-code`;

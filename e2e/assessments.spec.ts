@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { AppointmentView, BranchView, SlotView } from '../src/services/api/generated';
 import { type Account, type ApiClient, createRequest, expect, signIn, test } from './support';
 import { createBranch, grantLocation, PARINTINS, publishSlots, SANTAREM } from './support/branches';
+import { pressButton } from './support/page';
 
 const SLOT_UNAVAILABLE = 'Este horário não está mais disponível';
 
@@ -55,11 +56,11 @@ test('acceptance check 9: of two users who book one slot at once, one is told th
   const statuses = await Promise.all([confirmSlot(page), confirmSlot(secondPage)]);
 
   expect([...statuses].sort()).toEqual([201, 409]);
-  const [winner, loser] = statuses[0] === 201 ? [page, secondPage] : [secondPage, page];
-  await expect(winner.getByRole('dialog', { name: 'Perícia marcada' })).toBeVisible();
-  await expect(loser.getByText(SLOT_UNAVAILABLE)).toBeVisible();
-  await expect(loser.getByRole('radio', { name: '8h00' })).toBeHidden();
-  await expect(loser.getByRole('radio', { name: '9h00' })).toBeVisible();
+  const [bookedPage, refusedPage] = statuses[0] === 201 ? [page, secondPage] : [secondPage, page];
+  await expect(bookedPage.getByRole('dialog', { name: 'Perícia marcada' })).toBeVisible();
+  await expect(refusedPage.getByText(SLOT_UNAVAILABLE)).toBeVisible();
+  await expect(refusedPage.getByRole('radio', { name: '8h00' })).toBeHidden();
+  await expect(refusedPage.getByRole('radio', { name: '9h00' })).toBeVisible();
 });
 
 test('Home shows the next assessment in the time of its branch', async ({
@@ -76,27 +77,31 @@ test('Home shows the next assessment in the time of its branch', async ({
   await expect(page.getByRole('button', { name: 'Próxima perícia' })).toContainText(', 8h00');
 });
 
-test('a booking is rescheduled and then cancelled', async ({
-  page,
-  createAccount,
-  createUserApi,
-  operatorApi,
-}) => {
-  const account = await createAccount();
-  const appointment = await arrangeBooking(operatorApi, await createUserApi(account));
-  await signIn(page, account);
-  await page.goto(`/assessments/${appointment.id}`);
+test.describe('an open booking', () => {
+  test.beforeEach(async ({ page, createAccount, createUserApi, operatorApi }) => {
+    const account = await createAccount();
+    const appointment = await arrangeBooking(operatorApi, await createUserApi(account));
+    await signIn(page, account);
+    await page.goto(`/assessments/${appointment.id}`);
+  });
 
-  await page.getByRole('button', { name: 'Remarcar' }).click();
-  await page.getByRole('radio', { name: '9h00' }).click();
-  await confirmSlot(page);
-  await expect(page.getByRole('dialog', { name: 'Perícia remarcada' })).toContainText('às 9h00');
-  await page.getByRole('button', { name: 'Ver o que levar' }).click();
-  await page.getByRole('button', { name: 'Cancelar perícia' }).click();
-  await page.getByRole('button', { name: 'Sim, cancelar' }).click();
+  test('is rescheduled', async ({ page }) => {
+    await pressButton(page, 'Remarcar');
+    await page.getByRole('radio', { name: '9h00' }).click();
 
-  await expect(page.getByText('Você cancelou esta perícia')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Marcar nova perícia' })).toBeVisible();
+    await confirmSlot(page);
+
+    await expect(page.getByRole('dialog', { name: 'Perícia remarcada' })).toContainText('às 9h00');
+  });
+
+  test('is cancelled, and a new one is offered', async ({ page }) => {
+    await pressButton(page, 'Cancelar perícia');
+
+    await pressButton(page, 'Sim, cancelar');
+
+    await expect(page.getByText('Você cancelou esta perícia')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Marcar nova perícia' })).toBeVisible();
+  });
 });
 
 test("Request Detail shows an operator's cancellation and offers a new booking", async ({

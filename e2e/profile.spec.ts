@@ -9,10 +9,7 @@ import {
   test,
   waitForMail,
 } from './support';
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).fill(text);
-}
+import { fillField } from './support/page';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });

@@ -3,13 +3,10 @@ import { decode } from 'jpeg-js';
 
 import type { RequestDetail, RequestPage } from '../src/services/api/generated';
 import { createRequest, expect, generateJpeg, moveRequest, signIn, test } from './support';
-import { addPhotos, fillDisabilityForm, pressButton } from './support/requestForm';
+import { addPhotos, fillDisabilityForm } from './support/requestForm';
+import { findText, pressButton } from './support/page';
 
 const FORM_PATH = '/services/temporary_disability';
-
-function findText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
 
 async function submitForm(page: Page): Promise<void> {
   await pressButton(page, 'Revisar e enviar');

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { getBrasiliaDate } from '../src/domain/dates';
 import type { RequestDetail, RequestSummary } from '../src/services/api/generated';
-import { findText } from './gallery/entry';
 import { createRequest, expect, signIn, test } from './support';
-import { addPhotos, pressButton } from './support/requestForm';
+import { addPhotos } from './support/requestForm';
+import { findText, pressButton } from './support/page';
 
 const FIRST_JOB = {
   employerName: 'Padaria Flor do Trigo',

@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { createRequest, expect, signIn, submitCredentials, test, waitForMail } from './support';
 import { skipMinutes } from './support/browser';
+import { findText } from './support/page';
 
 const SERVICE_NAME = 'Auxílio por incapacidade temporária';
-
-function findText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
 
 function findButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last();

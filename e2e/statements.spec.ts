@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { findText } from './gallery/entry';
 import { type Account, type ApiClient, expect, signIn, test } from './support';
+import { findText } from './support/page';
 
 /** Returns the benefit's number. */
 async function grantBenefit(operatorApi: ApiClient, { cpf }: Account): Promise<string> {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { MemoryApi } from '../../dev/memoryApi';
+import { findText } from '../support/page';
 
 /** One state of one screen. */
 export interface GalleryEntry {
@@ -21,10 +22,6 @@ export const LONG_NAME = 'Maria Auxiliadora da Conceição Albuquerque Cavalcant
 export const LONG_MESSAGE = 'Estou esperando uma resposta há bastante tempo. '
   .repeat(42)
   .slice(0, 2000);
-
-export function findText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
 
 /** The content, loading, failure and offline states of a screen that reads `apiPath`. */
 export function buildQueryEntries(

@@ -4,8 +4,9 @@ import { getResponse } from 'msw';
 import { createMemoryApi, type MemoryApi } from '../../dev/memoryApi';
 import { MEMORY_API_URL } from '../../dev/memoryApi/support';
 import { configurePreview } from '../support/browser';
-import { findText, type GalleryEntry } from './entry';
+import { type GalleryEntry } from './entry';
 import { storeSeededSession } from './storeSeededSession';
+import { findText } from '../support/page';
 
 async function serveMemoryApi(page: Page, api: MemoryApi): Promise<void> {
   await configurePreview(page.context(), MEMORY_API_URL);

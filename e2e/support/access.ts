@@ -1,19 +1,12 @@
 /** Steps through the signed-out screens, for the end-to-end tests and the gallery. */
 import type { Page } from '@playwright/test';
+import { fillField, pressButton } from './page';
 
 interface TypedIdentity {
   cpf: string;
   fullName: string;
   birthDate: string;
   motherName: string;
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
 }
 
 export async function submitIdentity(page: Page, identity: TypedIdentity): Promise<void> {

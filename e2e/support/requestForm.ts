@@ -3,10 +3,6 @@ import type { Page } from '@playwright/test';
 
 import { choosePhotos, generateJpeg } from './photos';
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 /** Adds `files` from the gallery to the first photo field. */
 export async function addPhotos(page: Page, files = [generateJpeg()]): Promise<void> {
   await page.getByRole('button', { name: 'Adicionar foto' }).first().click();

@@ -6,8 +6,6 @@ import type { Fault } from '../../../dev/memoryApi/faults';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { getRelativeInstant } from '../../../dev/memoryApi/support';
 import {
-  fillField,
-  pressButton,
   requestResetCode,
   submitAgencyCode,
   submitAnswers,
@@ -15,6 +13,7 @@ import {
 } from '../../support/access';
 import { submitCredentials } from '../../support/signIn';
 import { type GalleryEntry, LONG_NAME } from '../entry';
+import { fillField, pressButton } from '../../support/page';
 
 const IDENTITY = { ...TYPED_IDENTITY, cpf: SEEDED_USER.cpf };
 

@@ -5,16 +5,13 @@ import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
 import { buildRequest } from '../../../dev/memoryApi/requests';
 import { buildQueryEntries, type GalleryEntry } from '../entry';
 import { shareLocation } from './branches';
+import { findText, pressButton } from '../../support/page';
 
-const bookingPath = '/assessments/booking';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
+const BOOKING_PATH = '/assessments/booking';
 
 async function openBranch(page: Page, name = 'Agência Centro'): Promise<void> {
   await shareLocation(page);
-  await pressButton(page, name);
+  await pressButton(page, new RegExp(name));
 }
 
 async function chooseTime(page: Page): Promise<void> {
@@ -59,7 +56,7 @@ export const assessmentsEntries: GalleryEntry[] = [
   },
   {
     name: 'booking-no-request',
-    path: bookingPath,
+    path: BOOKING_PATH,
     arrange: ({ state }) => {
       state.requests = [];
     },
@@ -67,23 +64,66 @@ export const assessmentsEntries: GalleryEntry[] = [
   },
   {
     name: 'booking-already-booked',
-    path: bookingPath,
+    path: BOOKING_PATH,
     arrange: addHistory,
     expectedText: 'Sua perícia já está marcada',
   },
   {
     name: 'booking-request-choice',
-    path: bookingPath,
+    path: BOOKING_PATH,
     arrange: ({ state }) => {
       const serviceName = 'Benefício assistencial à pessoa com deficiência';
       state.requests.push(buildRequest({ serviceName, requiresAssessment: true }));
     },
     expectedText: 'Para qual pedido é a perícia?',
   },
-  { name: 'booking-branches', path: bookingPath, act: shareLocation, expectedText: 'Vaga em' },
+  { name: 'booking-branches', path: BOOKING_PATH, act: shareLocation, expectedText: 'Vaga em' },
+  { name: 'booking-location', path: BOOKING_PATH, expectedText: 'Onde você está?' },
+  {
+    name: 'booking-loading',
+    path: BOOKING_PATH,
+    arrange: (api) => api.setFault({ path: '/slots', delayMs: Infinity }),
+  },
+  {
+    name: 'booking-failure',
+    path: BOOKING_PATH,
+    arrange: (api) => api.setFault({ path: '/slots', status: 500 }),
+    expectedText: 'Não foi possível carregar',
+  },
+  {
+    name: 'booking-time-failure',
+    path: BOOKING_PATH,
+    act: async (page, api) => {
+      await chooseTime(page);
+      api.setFault({ method: 'POST', path: '/appointments', status: 500 });
+      await pressButton(page, /^Confirmar/);
+    },
+    expectedText: 'Não foi possível enviar',
+  },
+  {
+    name: 'booking-time-offline',
+    path: BOOKING_PATH,
+    act: async (page) => {
+      await chooseTime(page);
+      await page.context().setOffline(true);
+    },
+    expectedText: 'Última atualização',
+  },
+  {
+    name: 'booking-short-notice',
+    path: BOOKING_PATH,
+    arrange: ({ state }) => {
+      state.slots = [buildSlot(0, '23:59')];
+    },
+    act: async (page) => {
+      await openBranch(page);
+      await page.getByRole('radio', { name: '23h59' }).click();
+    },
+    expectedText: 'Faltam menos de 24 horas',
+  },
   {
     name: 'booking-no-slots',
-    path: bookingPath,
+    path: BOOKING_PATH,
     arrange: ({ state }) => {
       state.slots = [];
     },
@@ -91,14 +131,14 @@ export const assessmentsEntries: GalleryEntry[] = [
   },
   {
     name: 'booking-full-branch',
-    path: bookingPath,
+    path: BOOKING_PATH,
     act: (page) => openBranch(page, 'Agência Contagem'),
     expectedText: 'Escolher outra agência',
   },
-  { name: 'booking-time', path: bookingPath, act: chooseTime, expectedText: /^Confirmar / },
+  { name: 'booking-time', path: BOOKING_PATH, act: chooseTime, expectedText: /^Confirmar / },
   {
     name: 'booking-many-times',
-    path: bookingPath,
+    path: BOOKING_PATH,
     arrange: ({ state }) => {
       state.slots = Array.from({ length: 20 }, (_, index) => buildSlot(3, `08:${10 + index * 2}`));
     },
@@ -107,7 +147,7 @@ export const assessmentsEntries: GalleryEntry[] = [
   },
   {
     name: 'booking-slot-taken',
-    path: bookingPath,
+    path: BOOKING_PATH,
     act: async (page, { state }) => {
       await chooseTime(page);
       state.slots = state.slots.filter(({ localTime }) => localTime !== '09:20:00');
@@ -117,7 +157,7 @@ export const assessmentsEntries: GalleryEntry[] = [
   },
   {
     name: 'booking-done',
-    path: bookingPath,
+    path: BOOKING_PATH,
     act: async (page) => {
       await chooseTime(page);
       await pressButton(page, /^Confirmar/);
@@ -133,6 +173,14 @@ export const assessmentsEntries: GalleryEntry[] = [
     act: (page) => pressButton(page, 'Cancelar perícia'),
   },
   buildDetailEntry('booked', 'O que levar'),
+  {
+    ...buildDetailEntry('offline', 'Última atualização'),
+    act: async (page) => {
+      await findText(page, 'O que levar').waitFor();
+      await page.context().setOffline(true);
+    },
+  },
+  { name: 'assessment-missing', path: '/assessments/unknown', expectedText: 'não encontrada' },
   buildDetailEntry('last-day', 'Faltam menos de 24 horas', { slot: buildSlot(0, '23:59') }),
   buildDetailEntry('moved-by-agency', 'A agência remarcou', agencyChange),
   buildDetailEntry('cancelled', 'A agência cancelou', { status: 'cancelled', ...agencyChange }),

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildBranch, CENTRAL_BRANCH } from '../../../dev/memoryApi/branches';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
+import { pressButton } from '../../support/page';
 
 const path = '/branches';
 
@@ -9,11 +10,11 @@ export async function shareLocation(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Usar minha localização' }).waitFor();
   await page.context().setGeolocation({ latitude: -19.9208, longitude: -43.9378 });
   await page.context().grantPermissions(['geolocation']);
-  await page.getByRole('button', { name: 'Usar minha localização' }).click();
+  await pressButton(page, 'Usar minha localização');
 }
 
 async function chooseCityAfterDenial(page: Page, city: string): Promise<void> {
-  await page.getByRole('button', { name: 'Usar minha localização' }).click();
+  await pressButton(page, 'Usar minha localização');
   await page.getByLabel('Estado').selectOption('MG');
   await page.getByLabel('Cidade', { exact: true }).selectOption({ label: city });
 }
@@ -24,6 +25,12 @@ export const branchesEntries: GalleryEntry[] = [
     { name: 'branches', path, act: shareLocation, expectedText: 'Agência Floresta' },
     '/branches',
   ),
+  {
+    name: 'branches-city-choice',
+    path,
+    act: (page) => pressButton(page, 'Escolher a cidade'),
+    expectedText: 'Escolha o estado antes',
+  },
   {
     name: 'branches-denied',
     path,
@@ -55,6 +62,9 @@ export const branchesEntries: GalleryEntry[] = [
     },
     expectedText: 'A lista de agências ainda não foi publicada',
   },
-  { name: 'branch-detail', path: `${path}/${CENTRAL_BRANCH.id}`, expectedText: 'Antes de ir' },
+  ...buildQueryEntries(
+    { name: 'branch-detail', path: `${path}/${CENTRAL_BRANCH.id}`, expectedText: 'Antes de ir' },
+    '/branches',
+  ),
   { name: 'branch-missing', path: `${path}/closed`, expectedText: 'Agência não encontrada' },
 ];

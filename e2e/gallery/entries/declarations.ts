@@ -9,12 +9,13 @@ import {
 } from '../../../dev/memoryApi/statementData';
 import { getRelativeInstant } from '../../../dev/memoryApi/support';
 import { buildQueryEntries, type GalleryEntry } from '../entry';
+import { findText, pressButton } from '../../support/page';
 
 const FORM_PATH = '/declarations/new';
 
 const arrangeRetiree = ({ state }: MemoryApi) => void makeRetiree(state);
 
-const submitForm = (page: Page) => page.getByRole('button', { name: 'Emitir declaração' }).click();
+const submitForm = (page: Page) => pressButton(page, 'Emitir declaração');
 
 function arrangeDeclarations({ state }: MemoryApi): void {
   const endedBenefit = buildBenefit({
@@ -82,6 +83,16 @@ export const declarationsEntries: GalleryEntry[] = [
     },
     act: submitForm,
     expectedText: 'Não foi possível enviar',
+  },
+  {
+    name: 'declarations-form-offline',
+    path: FORM_PATH,
+    arrange: arrangeRetiree,
+    act: async (page) => {
+      await findText(page, 'Qual período?').waitFor();
+      await page.context().setOffline(true);
+    },
+    expectedText: 'Conecte-se para continuar',
   },
   {
     name: 'declarations-issued',

@@ -1,11 +1,12 @@
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { buildInboxEntry } from '../../../dev/memoryApi/inbox';
 import { getRelativeInstant } from '../../../dev/memoryApi/support';
-import { buildQueryEntries, findText, type GalleryEntry } from '../entry';
+import { buildQueryEntries, type GalleryEntry } from '../entry';
+import { findText } from '../../support/page';
 
 function fillInbox({ state }: MemoryApi): void {
   const request = state.requests[0]!;
-  const readDaysAgo = (dayCount: number) => ({
+  const buildReadDates = (dayCount: number) => ({
     createdAt: getRelativeInstant(-dayCount),
     readAt: getRelativeInstant(0),
   });
@@ -15,9 +16,9 @@ function fillInbox({ state }: MemoryApi): void {
       kind: 'ombudsman_answered',
       createdAt: getRelativeInstant(-1),
     }),
-    buildInboxEntry(request, { status: 'pending_requirement', ...readDaysAgo(4) }),
-    buildInboxEntry(request, { kind: 'message_added', ...readDaysAgo(5) }),
-    buildInboxEntry(state.requests[1]!, { status: 'approved', ...readDaysAgo(20) }),
+    buildInboxEntry(request, { status: 'pending_requirement', ...buildReadDates(4) }),
+    buildInboxEntry(request, { kind: 'message_added', ...buildReadDates(5) }),
+    buildInboxEntry(state.requests[1]!, { status: 'approved', ...buildReadDates(20) }),
   ];
 }
 

@@ -6,18 +6,19 @@ import { buildRequest } from '../../../dev/memoryApi/requests';
 import { getRelativeInstant } from '../../../dev/memoryApi/support';
 import type { OmbudsmanDetail } from '../../../src/services/api/generated';
 import { buildQueryEntries, type GalleryEntry, LONG_MESSAGE } from '../entry';
+import { fillField, pressButton } from '../../support/page';
 
 const MESSAGE_TEXT = 'Meu pedido está parado desde dezembro e não recebi nenhum aviso.';
 
 async function fillForm(page: Page, text = MESSAGE_TEXT) {
   await page.getByRole('radio', { name: 'Reclamação' }).click();
-  await page.getByLabel('Assunto', { exact: true }).fill('Demora na análise');
-  await page.getByLabel('Mensagem', { exact: true }).fill(text);
+  await fillField(page, 'Assunto', 'Demora na análise');
+  await fillField(page, 'Mensagem', text);
 }
 
 async function sendForm(page: Page, text?: string) {
   await fillForm(page, text);
-  await page.getByRole('button', { name: 'Enviar mensagem' }).click();
+  await pressButton(page, 'Enviar mensagem');
 }
 
 function buildDetailEntry(name: string, message: OmbudsmanDetail, expectedText: string) {

@@ -4,11 +4,12 @@ import { EMAIL_CHANGE_CODE } from '../../../dev/memoryApi/profile';
 import { buildRequest } from '../../../dev/memoryApi/requests';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
+import { fillField, pressButton } from '../../support/page';
 
 async function requestCode(page: Page, password = SEEDED_USER.password) {
-  await page.getByLabel('Novo e-mail', { exact: true }).fill('helena.nogueira@example.com');
-  await page.getByLabel('Sua senha do Amparo', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Enviar código' }).click();
+  await fillField(page, 'Novo e-mail', 'helena.nogueira@example.com');
+  await fillField(page, 'Sua senha do Amparo', password);
+  await pressButton(page, 'Enviar código');
 }
 
 export const profileEntries: GalleryEntry[] = [
@@ -51,17 +52,26 @@ export const profileEntries: GalleryEntry[] = [
       state.profile.address = null;
     },
     act: async (page) => {
-      await page.getByLabel('CEP', { exact: true }).fill('3013');
-      await page.getByRole('button', { name: 'Salvar endereço' }).click();
+      await fillField(page, 'CEP', '3013');
+      await pressButton(page, 'Salvar endereço');
     },
     expectedText: 'O CEP tem 8 números',
+  },
+  {
+    name: 'profile-address-leave-dialog',
+    path: '/profile/address',
+    act: async (page) => {
+      await fillField(page, 'Número', '50');
+      await pressButton(page, 'Voltar');
+    },
+    expectedText: 'Sair sem terminar?',
   },
   { name: 'profile-phone-filled', path: '/profile/phone', expectedText: 'Salvar telefone' },
   {
     name: 'profile-phone-failure',
     path: '/profile/phone',
     arrange: (api) => api.setFault({ method: 'PATCH', status: 500 }),
-    act: (page) => page.getByRole('button', { name: 'Salvar telefone' }).click(),
+    act: (page) => pressButton(page, 'Salvar telefone'),
     expectedText: 'Não foi possível enviar',
   },
   { name: 'profile-email-empty', path: '/profile/email', expectedText: 'E-mail atual' },
@@ -76,7 +86,7 @@ export const profileEntries: GalleryEntry[] = [
     path: '/profile/email',
     act: async (page) => {
       await requestCode(page);
-      await page.getByLabel('Código', { exact: true }).fill(EMAIL_CHANGE_CODE.slice(0, 4));
+      await fillField(page, 'Código', EMAIL_CHANGE_CODE.slice(0, 4));
     },
     expectedText: 'Confira seu e-mail',
   },
@@ -85,8 +95,8 @@ export const profileEntries: GalleryEntry[] = [
     path: '/profile/email',
     act: async (page) => {
       await requestCode(page);
-      await page.getByLabel('Código', { exact: true }).fill('999999');
-      await page.getByRole('button', { name: 'Confirmar novo e-mail' }).click();
+      await fillField(page, 'Código', '999999');
+      await pressButton(page, 'Confirmar novo e-mail');
     },
     expectedText: 'O código está errado ou venceu',
   },

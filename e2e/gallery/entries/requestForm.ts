@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { buildDeniedRequest } from '../../../dev/memoryApi/requestData';
 import { generateJpeg } from '../../support/photos';
-import { addPhotos, fillDisabilityForm, pressButton } from '../../support/requestForm';
-import { buildQueryEntries, findText, type GalleryEntry } from '../entry';
+import { addPhotos, fillDisabilityForm } from '../../support/requestForm';
+import { buildQueryEntries, type GalleryEntry } from '../entry';
+import { findText, pressButton } from '../../support/page';
 
 const FORM_PATH = '/services/temporary_disability';
 

@@ -8,9 +8,10 @@ import {
   moveRequest,
 } from '../../../dev/memoryApi/requestData';
 import type { RequestDetail } from '../../../src/services/api/generated';
-import { addPhotos, pressButton } from '../../support/requestForm';
+import { addPhotos } from '../../support/requestForm';
 import { buildQueryEntries, type GalleryEntry, LONG_MESSAGE, LONG_NAME } from '../entry';
 import { requestFormEntries } from './requestForm';
+import { pressButton } from '../../support/page';
 
 const LONG_SERVICE_NAME = 'Benefício assistencial à pessoa com deficiência';
 

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { buildContributionPeriod, makeEligibleMan } from '../../../dev/memoryApi/retirement';
 import { makeRetiree } from '../../../dev/memoryApi/statementData';
-import { pressButton } from '../../support/requestForm';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
+import { pressButton } from '../../support/page';
 
 const CALCULATOR_PATH = '/retirement';
 const APPLICATION_PATH = '/retirement/application';
@@ -90,6 +90,12 @@ const calculatorEntries: GalleryEntry[] = [
     expectedText: 'Confira seu cadastro',
   },
   {
+    name: 'retirement-simulation-form',
+    path: CALCULATOR_PATH,
+    act: (page) => pressButton(page, 'Simular outro período'),
+    expectedText: 'Um período que não aparece',
+  },
+  {
     name: 'retirement-simulation-result',
     path: CALCULATOR_PATH,
     arrange: arrangeShortRecord,
@@ -142,6 +148,19 @@ const applicationEntries: GalleryEntry[] = [
       }
     },
     expectedText: 'Você já tem um pedido aberto',
+  },
+  {
+    name: 'retirement-application-retired',
+    path: APPLICATION_PATH,
+    arrange: ({ state }) => makeRetiree(state),
+    expectedText: 'Você já se aposentou',
+  },
+  {
+    name: 'retirement-review-no-periods',
+    path: APPLICATION_PATH,
+    arrange: removePeriods,
+    act: openReview,
+    expectedText: 'Não há períodos no seu cadastro',
   },
   {
     name: 'retirement-review-unanswered',

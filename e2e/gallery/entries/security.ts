@@ -2,13 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { skipMinutes } from '../../support/browser';
-import { buildQueryEntries, findText, type GalleryEntry, LONG_NAME } from '../entry';
+import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
+import { findText, pressButton } from '../../support/page';
 
 const path = '/security';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
-}
 
 async function submitPassword(page: Page, buttonName: string, password = SEEDED_USER.password) {
   await page.getByLabel('Sua senha', { exact: true }).fill(password);

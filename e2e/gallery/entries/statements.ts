@@ -11,13 +11,13 @@ import {
   makeRetiree,
 } from '../../../dev/memoryApi/statementData';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
+import { pressButton } from '../../support/page';
 
 const PAYMENTS_PATH = '/statements?type=benefit_payment';
 
 const arrangeRetiree = ({ state }: MemoryApi) => void makeRetiree(state);
 
-const openRangePicker = (page: Page) =>
-  page.getByRole('button', { name: /Mudar o período/ }).click();
+const openRangePicker = (page: Page) => pressButton(page, /Mudar o período/);
 
 function arrangeExtremeValues({ state }: MemoryApi): void {
   const benefit = buildBenefit({ monthlyAmount: '1234567.89' });
@@ -67,6 +67,28 @@ export const statementsEntries: GalleryEntry[] = [
     arrange: arrangeRetiree,
     act: openRangePicker,
     expectedText: 'Qual período?',
+  },
+  {
+    name: 'statements-range-invalid',
+    path: PAYMENTS_PATH,
+    arrange: arrangeRetiree,
+    act: async (page) => {
+      await openRangePicker(page);
+      await page.getByLabel('Ano final').selectOption('2020');
+    },
+    expectedText: 'O fim não pode ser antes do início.',
+  },
+  {
+    name: 'statements-empty-range',
+    path: PAYMENTS_PATH,
+    arrange: arrangeExtremeValues,
+    act: async (page) => {
+      await openRangePicker(page);
+      await page.getByLabel('Mês inicial').selectOption('2026-10');
+      await page.getByLabel('Mês final').selectOption('2026-11');
+      await pressButton(page, 'Ver pagamentos');
+    },
+    expectedText: 'Nada neste período',
   },
   {
     name: 'statements-ten-years',
