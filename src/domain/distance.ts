@@ -30,6 +30,16 @@ export function sortByDistance<Place extends Coordinates>(
     .sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
+function findNearest<Place extends Coordinates>(
+  places: readonly Place[],
+  origin: Coordinates,
+): Place | undefined {
+  const distances = places.map((place) => measureDistanceKm(origin, place));
+  return places[
+    distances.indexOf(distances.reduce((first, second) => Math.min(first, second), Infinity))
+  ];
+}
+
 /**
  * Returns the places within NEARBY_RANGE_KM of `origin`, nearest first. If there are none, returns
  * the nearest 5 of `fallbackState`: the origin's state if it has a place, else the nearest place's.
@@ -38,17 +48,16 @@ export function findNearby<Place extends Coordinates & { state: string }>(
   places: readonly Place[],
   origin: Coordinates & { state?: Place['state'] },
 ): { places: WithDistance<Place>[]; fallbackState?: Place['state'] } {
-  const sortedPlaces = sortByDistance(places, origin);
-  const placesInRange = sortedPlaces.filter(({ distanceKm }) => distanceKm <= NEARBY_RANGE_KM);
+  const placesInRange = places.filter(
+    (place) => measureDistanceKm(origin, place) <= NEARBY_RANGE_KM,
+  );
   if (placesInRange.length > 0) {
-    return { places: placesInRange };
+    return { places: sortByDistance(placesInRange, origin) };
   }
-  const nearestPlace = sortedPlaces.find(({ state }) => state === origin.state) ?? sortedPlaces[0];
-  const fallbackState = nearestPlace?.state;
-  return {
-    places: sortedPlaces.filter(({ state }) => state === fallbackState).slice(0, FALLBACK_COUNT),
-    fallbackState,
-  };
+  const hasPlaceInState = places.some(({ state }) => state === origin.state);
+  const fallbackState = hasPlaceInState ? origin.state : findNearest(places, origin)?.state;
+  const placesInState = places.filter(({ state }) => state === fallbackState);
+  return { places: sortByDistance(placesInState, origin).slice(0, FALLBACK_COUNT), fallbackState };
 }
 
 /** "1,2 km" below 10 km, and whole kilometres from there on. */
