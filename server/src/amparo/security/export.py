@@ -4,7 +4,18 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Table, Uuid, bindparam, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Table,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 
 from amparo.clock import get_current_time
 from amparo.database import Executor
@@ -73,4 +84,6 @@ def build_owner_condition(table: Table) -> ColumnElement[bool]:
         if column_name in table.c:
             return table.c[column_name] == person_id
     requests = load_metadata().tables["service_requests"]
-    return table.c.request_id.in_(select(requests.c.id).where(requests.c.person_id == person_id))
+    request_ids = select(func.array_agg(requests.c.id)).where(requests.c.person_id == person_id)
+    # With IN, PostgreSQL may scan the whole table for a person who has many requests.
+    return table.c.request_id == any_(cast(request_ids.scalar_subquery(), ARRAY(Uuid)))

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from amparo.benefits.models import Benefit
 from amparo.database import Executor
@@ -19,8 +19,11 @@ SELECT_LATEST_MONTHS = (
     select(
         Benefit.id,
         Benefit.kind,
-        select(func.max(StatementLine.reference))
+        # With max(), PostgreSQL reads every line of the person instead of only the last.
+        select(StatementLine.reference)
         .where(IS_PERSON_PAYMENT, StatementLine.benefit_id == Benefit.id)
+        .order_by(StatementLine.reference.desc())
+        .limit(1)
         .scalar_subquery()
         .label("reference"),
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import ROUND_DOWN, Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from amparo.benefits.schemas import BenefitRecord
 from amparo.benefits.service import load_benefits
@@ -36,10 +36,12 @@ IS_IN_SCOPE = (
     & (StatementLine.type == bindparam("type"))
     & (StatementLine.benefit_id == any_(bindparam("benefit_ids", type_=ARRAY(Uuid))))
 )
+# With min() and max(), PostgreSQL reads every line of the person instead of only the two ends.
+ONE_REFERENCE = select(StatementLine.reference).where(IS_IN_SCOPE).limit(1)
 SELECT_AVAILABLE_RANGE = select(
-    func.min(StatementLine.reference).label("first"),
-    func.max(StatementLine.reference).label("last"),
-).where(IS_IN_SCOPE)
+    ONE_REFERENCE.order_by(StatementLine.reference).label("first"),
+    ONE_REFERENCE.order_by(StatementLine.reference.desc()).label("last"),
+)
 SELECT_LINES = (
     select(StatementLine.__table__)
     .where(IS_IN_SCOPE, StatementLine.reference.between(bindparam("first"), bindparam("last")))
