@@ -4,6 +4,8 @@ import os
 import subprocess
 import sys
 
+import pytest
+
 FAILING_TASK_SCRIPT = """
 from amparo.worker import app
 
@@ -16,20 +18,21 @@ fail_task.apply(task_id="first")
 """
 
 REQUEST_SCRIPT = """
-import asyncio, httpx
+import httpx, sys
+from amparo.database import run_with_database
 from amparo.main import create_app
 
 client = httpx.AsyncClient(transport=httpx.ASGITransport(create_app()), base_url="http://test")
-response = asyncio.run(client.get("/requests/01234567890?name=Maria"))
+response = run_with_database(lambda: client.get(sys.argv[1]))
 print(response.headers["X-Request-Id"], end="")
 """
 
 
-async def run_script(script):
+async def run_script(script, *arguments):
     """Logging is configured once a process, so each test needs its own."""
     return await asyncio.to_thread(
         subprocess.run,
-        [sys.executable, "-c", script],
+        [sys.executable, "-c", script, *arguments],
         env=os.environ | {"LOG_LEVEL": "INFO"},
         capture_output=True,
         text=True,
@@ -37,8 +40,9 @@ async def run_script(script):
     )
 
 
-async def test_request_is_logged_by_its_id_and_route_template():
-    result = await run_script(REQUEST_SCRIPT)
+@pytest.mark.parametrize("prefix", ["", "/operator"])
+async def test_request_is_logged_by_its_id_and_route_template(prefix):
+    result = await run_script(REQUEST_SCRIPT, f"{prefix}/requests/01234567890?name=Maria")
 
     entry = json.loads(result.stderr)
     del entry["timestamp"], entry["duration_ms"]
@@ -47,7 +51,7 @@ async def test_request_is_logged_by_its_id_and_route_template():
         "level": "info",
         "request_id": result.stdout,
         "method": "GET",
-        "route": "/requests/{request_id}",
+        "route": prefix + "/requests/{request_id}",
         "status": 401,
     }
 

@@ -17,6 +17,15 @@ BODY_LIMITS_BY_PATH = {"/uploads": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES}
 logger = structlog.get_logger()
 
 
+def get_route_template(scope: Scope) -> str | None:
+    """Return the matched route's template. The path and the query may identify a person."""
+    template: str | None = getattr(scope.get("route"), "path", None)
+    # A route's own path lacks the prefix of the router that includes it.
+    if template and scope["path"].startswith("/operator/"):
+        return f"/operator{template}"
+    return template
+
+
 class RequestLogMiddleware:
     """Gives a request an id, logs its outcome, and answers for an unexpected exception."""
 
@@ -53,8 +62,7 @@ class RequestLogMiddleware:
         logger.info(
             "request",
             method=scope["method"],
-            # The template, because the path and the query may identify a person.
-            route=getattr(scope.get("route"), "path", None),
+            route=get_route_template(scope),
             status=status,
             duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
         )
