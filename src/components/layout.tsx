@@ -18,6 +18,8 @@ export function Column({ gap = 'md', fills, style, ...viewProps }: StackProps) {
   );
 }
 
+const SPREAD_STYLE = { justifyContent: 'space-between', rowGap: spacing.xs } as const;
+
 interface RowProps extends StackProps {
   /** Pushes the children to both ends, and wraps them when large text leaves no room. */
   spreads?: boolean;
@@ -28,7 +30,7 @@ export function Row({ spreads, wraps, style, ...stackProps }: RowProps) {
   const styles = useStyles();
   return (
     <Column
-      style={[styles.row, (wraps || spreads) && styles.wrap, spreads && styles.spread, style]}
+      style={[styles.row, (wraps || spreads) && styles.wrap, spreads && SPREAD_STYLE, style]}
       {...stackProps}
     />
   );
@@ -42,6 +44,5 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between', rowGap: spacing.xs },
   divider: { height: 1, backgroundColor: colors.divider },
 }));

@@ -121,7 +121,7 @@ export const requestsEntries: GalleryEntry[] = [
       await addPhotos(page);
       await page.getByRole('checkbox').first().click();
     },
-    expectedText: 'O que sai do pedido?',
+    expectedText: 'Escolha o que substituir',
   },
   {
     name: 'send-documents-full',

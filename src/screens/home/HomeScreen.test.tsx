@@ -23,7 +23,7 @@ it('greets the user by first name', async () => {
 it('points to a request that lacks a document', async () => {
   await renderScreen('Home');
 
-  expect(await screen.findByText(/^Pensão por morte: envie até/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Pensão por morte Envie até/)).toBeOnTheScreen();
 });
 
 it('dates its data when the phone goes offline', async () => {

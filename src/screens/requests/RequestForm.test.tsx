@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildDeniedRequest, buildRequest } from '../../../dev/memoryApi/requestData';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { fillField } from '../../test/formActions';
-import { setIsOnline } from '../../test/renderScreen';
+import { renderScreen, setIsOnline } from '../../test/renderScreen';
 import {
   openReview,
   pressLabel,
@@ -66,6 +66,14 @@ describe('answers', () => {
     await pressText('Você já tem um pedido como este');
 
     expect(await screen.findByText('Andamento')).toBeOnTheScreen();
+  });
+
+  it('offers no appeal form to a user without a denied request', async () => {
+    await renderScreen('RequestForm', { params: { serviceCode: 'appeal' } });
+
+    await screen.findByText('Você não tem pedido negado');
+
+    expect(screen.queryByText('Revisar e enviar')).toBeNull();
   });
 
   it('appeals the denied request that the user chose', async () => {

@@ -11,6 +11,7 @@ import { showTab } from '../../navigation/showTab';
 import type { RouteProps } from '../../navigation/types';
 import { type ServiceTypeView, useListServiceTypesQuery } from '../../services/api/generated';
 import { getServiceRoute } from '../services/serviceRoute';
+import { DeniedRequestGuard } from './form/DeniedRequestGuard';
 import { buildDraftKey } from './form/draftKey';
 import { FormStep } from './form/FormStep';
 import { buildInitialValues, type RequestFormParams } from './form/formValues';
@@ -26,7 +27,13 @@ export function RequestFormScreen({ route: { params }, navigation }: RouteProps<
     return <ServiceRedirect service={service} />;
   }
   if (service) {
-    return <RequestForm key={buildDraftKey(params)} service={service} params={params} />;
+    const form = <RequestForm key={buildDraftKey(params)} service={service} params={params} />;
+    const needsDeniedRequest = service.requiresAppealedRequest && !params.appealedRequestId;
+    return needsDeniedRequest ? (
+      <DeniedRequestGuard title={service.name}>{form}</DeniedRequestGuard>
+    ) : (
+      form
+    );
   }
   return (
     <Screen title={t('requests.form.title')}>

@@ -37,6 +37,7 @@ export function AppealedRequestCard({ requestId }: { requestId: string }) {
   );
 }
 
+/** The choice among the denied requests that DeniedRequestGuard has loaded. */
 export function AppealedRequestField({ form }: { form: UseFormReturn<RequestFormValues> }) {
   const { t } = useTranslation();
   const query = useListRequestPagesInfiniteQuery({ status: 'denied' });
@@ -56,15 +57,9 @@ export function AppealedRequestField({ form }: { form: UseFormReturn<RequestForm
     }),
   });
 
-  const renderChoice = (requests: RequestSummary[]) =>
-    requests.length === 0 ? (
-      <Notice
-        tone="warning"
-        icon="info"
-        title={t('requests.appeal.noneTitle')}
-        message={t('requests.appeal.noneMessage')}
-      />
-    ) : (
+  const requests = query.currentData?.pages.flatMap(({ items }) => items) ?? [];
+  return (
+    <View ref={viewRef}>
       <Card title={label}>
         <FieldFrame error={error}>
           <ChoiceTiles
@@ -83,13 +78,6 @@ export function AppealedRequestField({ form }: { form: UseFormReturn<RequestForm
           />
         )}
       </Card>
-    );
-
-  return (
-    <View ref={viewRef}>
-      <QueryStateView query={query} skeleton={<SkeletonCards cardCount={1} />}>
-        {({ pages }) => renderChoice(pages.flatMap(({ items }) => items))}
-      </QueryStateView>
     </View>
   );
 }
