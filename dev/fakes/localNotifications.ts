@@ -1,16 +1,16 @@
 import type { LocalNotification, LocalNotifications } from '../../src/platform/localNotifications';
 
 export function createLocalNotifications() {
-  let tapHandler: ((requestId: string) => void) | undefined;
+  let tapHandler: ((appointmentId: string) => void) | undefined;
   let pendingTap: string | undefined;
   const fake = {
     isPermissionGranted: true,
     permissionRequestCount: 0,
     scheduled: new Map<string, LocalNotification>(),
     /** As on a phone, a tap that nothing listens for waits for the next subscriber. */
-    emitTap(requestId: string) {
-      pendingTap = tapHandler ? undefined : requestId;
-      tapHandler?.(requestId);
+    emitTap(appointmentId: string) {
+      pendingTap = tapHandler ? undefined : appointmentId;
+      tapHandler?.(appointmentId);
     },
 
     async requestPermission() {
@@ -27,7 +27,7 @@ export function createLocalNotifications() {
     async cancelAll() {
       fake.scheduled.clear();
     },
-    onTap(handler: (requestId: string) => void) {
+    onTap(handler: (appointmentId: string) => void) {
       tapHandler = handler;
       if (pendingTap) fake.emitTap(pendingTap);
       return () => {

@@ -12,8 +12,6 @@ import type {
 import type { MemoryState } from '.';
 import { buildUrl, createProblemResponse } from './support';
 
-export { makeRetiree } from './statementData';
-
 const DEFAULT_PAYMENT_MONTH_COUNT = 6;
 const LOAN_MARGIN_PERCENT = '35';
 

@@ -1,4 +1,5 @@
 /** The rules of a booking, as the server enforces them. `now` is a timestamp in milliseconds. */
+import { DATE_PATTERNS, formatDate } from './dates';
 
 interface Appointment {
   requestId: string;
@@ -10,6 +11,12 @@ interface ServiceRequest {
   id: string;
   status: string;
   requiresAssessment: boolean;
+}
+
+/** A date and time on the branch's clock. */
+export interface LocalStart {
+  localDate: string;
+  localTime: string;
 }
 
 export type AppointmentPhase = 'upcoming' | 'awaitingOutcome' | 'cancelled' | 'attended' | 'missed';
@@ -45,4 +52,19 @@ export function listUpcoming<Item extends Appointment>(
   return appointments
     .filter((appointment) => getPhase(appointment, now) === 'upcoming')
     .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+}
+
+/** "9h20" */
+export function formatLocalTime({ localDate, localTime }: LocalStart): string {
+  return formatDate(`${localDate}T${localTime}Z`, DATE_PATTERNS.time);
+}
+
+/** `instant` on the branch's clock, by the UTC offset that the branch has at `start`. */
+export function convertToBranchTime(
+  instant: string,
+  { start, localDate, localTime }: LocalStart & { start: string },
+): LocalStart {
+  const offsetMs = Date.parse(`${localDate}T${localTime}Z`) - Date.parse(start);
+  const localTimestamp = new Date(Date.parse(instant) + offsetMs).toISOString();
+  return { localDate: localTimestamp.slice(0, 10), localTime: localTimestamp.slice(11, 19) };
 }

@@ -45,10 +45,8 @@ const translation = {
     ...assessments.problems,
     ...common.problems,
     ...declarations.problems,
-    ...ombudsman.problems,
     ...profile.problems,
     ...requests.problems,
-    ...security.problems,
   },
 };
 

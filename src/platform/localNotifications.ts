@@ -4,8 +4,8 @@ export interface LocalNotification {
   body: string;
   /** When it appears, in milliseconds since the epoch. */
   triggerTime: number;
-  /** The request that a tap opens. */
-  requestId: string;
+  /** The appointment that a tap opens. */
+  appointmentId: string;
 }
 
 export interface LocalNotifications {
@@ -17,5 +17,5 @@ export interface LocalNotifications {
   /** Removes the scheduled notifications, and those that are already in the tray. */
   cancelAll(): Promise<void>;
   /** Reports each tap once, including one that started the app. Returns the unsubscribe function. */
-  onTap(handler: (requestId: string) => void): () => void;
+  onTap(handler: (appointmentId: string) => void): () => void;
 }

@@ -39,7 +39,7 @@ export interface RuleEstimate {
   requiredTime: Duration;
   /** Whole points held today. */
   points: number;
-  /** The share of each condition that is met, from 0 to 1. A condition that is not set is 1. */
+  /** The fraction of each condition that is met, from 0 to 1. A condition that is not set is 1. */
   progress: { age: number; contribution: number; points: number };
 }
 
@@ -55,8 +55,8 @@ export interface RetirementEstimate {
 
 type StepList = [RuleStep, ...RuleStep[]];
 
-function computeShare(held: number, required: number): number {
-  return held >= required ? 1 : held / required;
+function computeFraction(heldCount: number, requiredCount: number): number {
+  return heldCount >= requiredCount ? 1 : heldCount / requiredCount;
 }
 
 function buildRuleEstimate(
@@ -82,9 +82,9 @@ function buildRuleEstimate(
     requiredTime: convertDaysToDuration(history, requiredDays),
     points: Math.floor(pointDays / DAYS_IN_POINT),
     progress: {
-      age: computeShare(today - birthDay, minimumAgeDay - birthDay),
-      contribution: computeShare(dayCount, requiredDays),
-      points: computeShare(pointDays, (step.minPoints ?? 0) * DAYS_IN_POINT),
+      age: computeFraction(today - birthDay, minimumAgeDay - birthDay),
+      contribution: computeFraction(dayCount, requiredDays),
+      points: computeFraction(pointDays, (step.minPoints ?? 0) * DAYS_IN_POINT),
     },
   };
 }

@@ -15,7 +15,7 @@ export function buildTimeAxis(today: string, periods: readonly Period[]): TimeAx
   return { startDate, endDate: today };
 }
 
-/** The shares of the axis, from 0 to 1, that lie before `period`, inside it and after it. */
+/** The fractions of the axis, from 0 to 1, that lie before `period`, inside it and after it. */
 export function splitTimeAxis(axis: TimeAxis, period: Period) {
   const axisStart = toDayNumber(axis.startDate);
   const axisLength = toDayNumber(axis.endDate) - axisStart + 1;

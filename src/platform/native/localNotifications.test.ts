@@ -41,13 +41,19 @@ it('does not prompt after a final denial', async () => {
 });
 
 it('schedules with a date trigger on the reminders channel', async () => {
-  const notification = { id: 'a', title: 'Título', body: 'Texto', triggerTime: 5, requestId: 'r' };
+  const notification = {
+    id: 'a',
+    title: 'Título',
+    body: 'Texto',
+    triggerTime: 5,
+    appointmentId: 'r',
+  };
 
   await createLocalNotifications().schedule(notification);
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'a',
-    content: { title: 'Título', body: 'Texto', sound: true, data: { requestId: 'r' } },
+    content: { title: 'Título', body: 'Texto', sound: true, data: { appointmentId: 'r' } },
     trigger: { type: 'date', date: 5, channelId: 'reminders' },
   });
 });
@@ -61,7 +67,7 @@ it('clears both the schedule and the tray', async () => {
 
 it('reports and consumes the tap that started the app', () => {
   library.getLastNotificationResponse.mockReturnValue({
-    notification: { request: { content: { data: { requestId: 'r' } } } },
+    notification: { request: { content: { data: { appointmentId: 'r' } } } },
   } as unknown as Notifications.NotificationResponse);
   const handler = jest.fn();
 

@@ -35,10 +35,10 @@ export function createLocalNotifications(): LocalNotifications {
       return scheduled.map(({ identifier }) => identifier);
     },
 
-    async schedule({ id, title, body, triggerTime, requestId }) {
+    async schedule({ id, title, body, triggerTime, appointmentId }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { requestId } },
+        content: { title, body, sound: true, data: { appointmentId } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: triggerTime,
@@ -57,10 +57,10 @@ export function createLocalNotifications(): LocalNotifications {
 
     onTap(handler) {
       const reportTap = (response: Notifications.NotificationResponse | null) => {
-        const requestId = response?.notification.request.content.data?.requestId;
-        if (typeof requestId !== 'string') return;
+        const appointmentId = response?.notification.request.content.data?.appointmentId;
+        if (typeof appointmentId !== 'string') return;
         Notifications.clearLastNotificationResponse();
-        handler(requestId);
+        handler(appointmentId);
       };
       reportTap(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);

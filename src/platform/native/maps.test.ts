@@ -14,5 +14,5 @@ it.each([
   jest.replaceProperty(Platform, 'OS', system);
   Object.assign(Constants.expoConfig ?? {}, { extra: { hasMapsKey } });
 
-  expect(createMaps().PlaceMap !== undefined).toBe(expected);
+  expect(createMaps().BranchMap !== undefined).toBe(expected);
 });

@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { Maps } from '../maps';
-import { PlaceMap } from './PlaceMap';
+import { BranchMap } from './BranchMap';
 
 export function createMaps(): Maps {
   // Android's MapView crashes without a Google key. Apple's needs none.
   const canDrawMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey === true;
-  return canDrawMap ? { PlaceMap } : {};
+  return canDrawMap ? { BranchMap } : {};
 }

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption } from '../../components/AppText';
+import { AppText, Caption, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { getPhase } from '../../domain/appointments';
+import { formatLocalTime, getPhase } from '../../domain/appointments';
 import { DATE_PATTERNS } from '../../domain/dates';
-import { formatProtocol } from '../../domain/text';
 import type { AppointmentView } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
 import { DirectionsButton } from '../branches/DirectionsButton';
-import { formatAddress } from '../branches/formatAddress';
+import { formatCity } from '../branches/formatAddress';
+import { RequestRow } from '../requests/RequestRow';
 import { AppointmentBadge, AppointmentNotice } from './AppointmentStatus';
 import { ChangeBookingCard } from './ChangeBookingCard';
-import { describeDay, formatLocalTime } from './describeStart';
+import { describeDay } from './describeStart';
 import { ITEMS_TO_BRING } from './receipt';
 import { ReceiptActions } from './ReceiptActions';
 
@@ -28,16 +28,14 @@ export function AppointmentDetails({ appointment }: { appointment: AppointmentVi
   return (
     <>
       <Card>
-        <Row spreads>
-          <AppText variant="display" color="heading">
-            {formatLocalTime(appointment)}
-          </AppText>
-          <AppointmentBadge appointment={appointment} />
-        </Row>
-        <Column gap="none">
-          <AppText variant="section">
-            {describeDay(appointment.localDate, DATE_PATTERNS.long)}
-          </AppText>
+        <Column gap="xs">
+          <Heading>{describeDay(appointment.localDate, DATE_PATTERNS.long)}</Heading>
+          <Row spreads>
+            <AppText variant="display" color="heading">
+              {formatLocalTime(appointment)}
+            </AppText>
+            <AppointmentBadge appointment={appointment} />
+          </Row>
           <Caption>{t('assessments.detail.localTime')}</Caption>
         </Column>
         <AppointmentNotice appointment={appointment} />
@@ -47,18 +45,17 @@ export function AppointmentDetails({ appointment }: { appointment: AppointmentVi
         <ListRow
           icon="location-on"
           title={branch.name}
-          description={formatAddress(branch)}
+          description={`${branch.address}\n${formatCity(branch)}`}
           onPress={() => navigation.navigate('BranchDetail', { branchId: branch.id })}
         />
         {appointment.status === 'booked' && <DirectionsButton branch={branch} variant="outlined" />}
       </Card>
       {isUpcoming && <WhatToBringCard />}
       {isUpcoming && <ChangeBookingCard appointment={appointment} />}
-      <Card>
-        <ListRow
-          icon="description"
-          title={appointment.serviceName}
-          description={t('common.protocol.label', { number: formatProtocol(protocol) })}
+      <Card title={t('assessments.detail.request')}>
+        <RequestRow
+          serviceName={appointment.serviceName}
+          protocol={protocol}
           onPress={() => navigation.navigate('RequestDetail', { requestId }, { pop: true })}
         />
       </Card>

@@ -1,43 +1,59 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Caption } from '../../components/AppText';
 import { Column, Row } from '../../components/layout';
-import { formatDate } from '../../domain/dates';
+import { useIsCompact } from '../../components/useIsCompact';
+import { formatLocalTime } from '../../domain/appointments';
+import { DATE_PATTERNS, formatDate } from '../../domain/dates';
+import { capitalizeText } from '../../domain/text';
 import type { AppointmentView } from '../../services/api/generated';
-import { createStyles, radius, spacing } from '../../theme';
-import { describeStart } from './describeStart';
+import { createStyles, radius, size, spacing } from '../../theme';
 
-/** When and where, beside a calendar leaf. */
+/** When and where an appointment is. */
 export function AppointmentSummary({ appointment }: { appointment: AppointmentView }) {
-  const styles = useStyles();
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { localDate, branch, status } = appointment;
-  const isBooked = status === 'booked';
-  const color = isBooked ? 'onPrimary' : 'primary';
   return (
     <Row>
-      <View aria-hidden style={[styles.leaf, isBooked && styles.bookedLeaf]}>
-        <AppText variant="figure" color={color} isSizeCapped>
-          {formatDate(localDate, 'd')}
-        </AppText>
-        <AppText variant="label" color={color} isSizeCapped>
-          {formatDate(localDate, 'MMM').toUpperCase()}
-        </AppText>
-      </View>
+      {!isCompact && <DateTile date={localDate} isHighlighted={status === 'booked'} />}
       <Column fills gap="none">
-        <AppText variant="bodyBold">{describeStart(appointment)}</AppText>
+        <AppText variant="bodyBold">{formatDate(localDate, DATE_PATTERNS.long)}</AppText>
+        <AppText>
+          {t('assessments.dateAndTime', {
+            date: capitalizeText(formatDate(localDate, 'EEEE')),
+            time: formatLocalTime(appointment),
+          })}
+        </AppText>
         <Caption>{`${branch.name} · ${branch.city}`}</Caption>
       </Column>
     </Row>
   );
 }
 
+function DateTile({ date, isHighlighted }: { date: string; isHighlighted: boolean }) {
+  const styles = useStyles();
+  const color = isHighlighted ? 'onPrimary' : 'primary';
+  return (
+    <View aria-hidden style={[styles.tile, isHighlighted && styles.highlightedTile]}>
+      <AppText variant="figure" color={color}>
+        {formatDate(date, 'd')}
+      </AppText>
+      <AppText variant="label" color={color}>
+        {formatDate(date, 'MMM').toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  leaf: {
-    minWidth: 60,
+  tile: {
+    minWidth: size.iconTile + spacing.lg,
     alignItems: 'center',
     padding: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.tint,
   },
-  bookedLeaf: { backgroundColor: colors.primary },
+  highlightedTile: { backgroundColor: colors.primary },
 }));

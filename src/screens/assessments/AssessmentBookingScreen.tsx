@@ -1,21 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DividedList, ListRow } from '../../components/ListRow';
+import { DividedList } from '../../components/ListRow';
 import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
-import { formatProtocol } from '../../domain/text';
+import { SkeletonCards } from '../../components/Skeleton';
 import type { RouteProps } from '../../navigation/types';
-import {
-  type RequestSummary,
-  useListBranchAvailabilityQuery,
-  useListBranchesQuery,
-} from '../../services/api/generated';
-import { combineQueries } from '../../services/api/queryState';
-import { BranchChoice } from './BranchChoice';
+import type { RequestSummary } from '../../services/api/generated';
+import { RequestRow } from '../requests/RequestRow';
+import { BranchStep } from './BranchStep';
 import { NoBookableRequest } from './NoBookableRequest';
 import { useAssessmentsQuery } from './useAssessmentsQuery';
 
@@ -24,44 +20,48 @@ export function AssessmentBookingScreen({ navigation, route }: RouteProps<'Asses
   const { t } = useTranslation();
   const { requestId, appointmentId } = route.params ?? {};
   const { query, bookableRequests } = useAssessmentsQuery();
-  const eligibleRequests = appointmentId ? (query.currentData?.requests ?? []) : bookableRequests;
-  const candidates = eligibleRequests.filter(({ id }) => !requestId || id === requestId);
+  const { appointments = [], requests = [] } = query.currentData ?? {};
+  const candidates = (appointmentId ? requests : bookableRequests).filter(
+    ({ id }) => !requestId || id === requestId,
+  );
   const [request] = candidates;
 
   if (request && candidates.length === 1) {
     return <BranchStep request={request} appointmentId={appointmentId} />;
   }
+
+  const renderContent = () => {
+    if (candidates.length > 1) {
+      return (
+        <RequestChoice
+          requests={candidates}
+          onChoose={({ id }) => navigation.push('AssessmentBooking', { requestId: id })}
+        />
+      );
+    }
+    // The cached list does not yet have a request that was just sent.
+    if (query.isFetching) return <SkeletonCards />;
+    const hasBooking = appointments.some(
+      (row) => row.status === 'booked' && (!requestId || row.requestId === requestId),
+    );
+    if (!hasBooking) return <NoBookableRequest />;
+    return (
+      <MessageView
+        icon="event-available"
+        title={t('assessments.booking.alreadyBookedTitle')}
+        message={t('assessments.booking.alreadyBookedMessage')}
+      >
+        <Button
+          label={t('assessments.booking.showAssessments')}
+          onPress={() => navigation.popTo('Assessments')}
+        />
+      </MessageView>
+    );
+  };
+
   return (
     <Screen title={t('assessments.booking.title')} onRefresh={query.refetch}>
-      <QueryStateView query={query}>
-        {({ appointments }) => {
-          if (candidates.length > 0) {
-            return (
-              <RequestChoice
-                requests={candidates}
-                onChoose={({ id }) => navigation.push('AssessmentBooking', { requestId: id })}
-              />
-            );
-          }
-          const hasBooking = appointments.some(
-            (row) => row.status === 'booked' && (!requestId || row.requestId === requestId),
-          );
-          return hasBooking ? (
-            <MessageView
-              icon="event-available"
-              title={t('assessments.booking.alreadyBookedTitle')}
-              message={t('assessments.booking.alreadyBookedMessage')}
-            >
-              <Button
-                label={t('assessments.booking.showAssessments')}
-                onPress={() => navigation.popTo('Assessments')}
-              />
-            </MessageView>
-          ) : (
-            <NoBookableRequest />
-          );
-        }}
-      </QueryStateView>
+      <QueryStateView query={query}>{renderContent}</QueryStateView>
     </Screen>
   );
 }
@@ -75,56 +75,17 @@ function RequestChoice({ requests, onChoose }: RequestChoiceProps) {
   const { t } = useTranslation();
   return (
     <Card title={t('assessments.booking.chooseRequest')}>
+      <AppText>{t('assessments.booking.chooseRequestHint')}</AppText>
       <DividedList>
         {requests.map((request) => (
-          <ListRow
+          <RequestRow
             key={request.id}
-            icon="description"
-            title={request.serviceName}
-            description={t('common.protocol.label', { number: formatProtocol(request.protocol) })}
+            serviceName={request.serviceName}
+            protocol={request.protocol}
             onPress={() => onChoose(request)}
           />
         ))}
       </DividedList>
     </Card>
-  );
-}
-
-interface BranchStepProps {
-  request: RequestSummary;
-  appointmentId: string | undefined;
-}
-
-function BranchStep({ request, appointmentId }: BranchStepProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = combineQueries({
-    branches: useListBranchesQuery(),
-    availability: useListBranchAvailabilityQuery(),
-  });
-
-  return (
-    <Screen
-      title={t(appointmentId ? 'assessments.booking.rescheduleTitle' : 'assessments.booking.title')}
-      subtitle={request.serviceName}
-      isScrollable={!query.currentData?.availability.length}
-    >
-      <QueryStateView query={query}>
-        {(directory) => (
-          <BranchChoice
-            {...directory}
-            onRefresh={query.refetch}
-            onChoose={({ id, name, city, distanceKm }) =>
-              navigation.navigate('AssessmentTime', {
-                requestId: request.id,
-                serviceName: request.serviceName,
-                appointmentId,
-                branch: { id, name, city, distanceKm },
-              })
-            }
-          />
-        )}
-      </QueryStateView>
-    </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppDialog } from '../../components/AppDialog';
+import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
@@ -63,6 +64,7 @@ export function AssessmentDetailScreen({ navigation, route }: RouteProps<'Assess
           message={`${describeStart(appointment, DATE_PATTERNS.dayMonth)}\n${appointment.branch.name}`}
           onDismiss={closeResult}
         >
+          <Caption isCentered>{t('assessments.detail.reminderHint')}</Caption>
           <Button label={t('assessments.detail.showDetails')} onPress={closeResult} />
         </AppDialog>
       )}

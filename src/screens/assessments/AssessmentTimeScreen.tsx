@@ -10,12 +10,13 @@ import { MessageView } from '../../components/MessageView';
 import { Notice } from '../../components/Notice';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
+import { formatLocalTime } from '../../domain/appointments';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { formatDistance } from '../../domain/distance';
 import type { RouteProps } from '../../navigation/types';
 import { useListFreeDatesQuery } from '../../services/api/appointments';
 import { useListAppointmentsQuery } from '../../services/api/generated';
-import { describeStart, formatLocalTime } from './describeStart';
+import { describeStart } from './describeStart';
 import { SlotPicker } from './SlotPicker';
 import { useSlotConfirmation } from './useSlotConfirmation';
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
 import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
@@ -14,6 +13,7 @@ import type { AppointmentView } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
 import { AppointmentBadge } from './AppointmentStatus';
 import { AppointmentSummary } from './AppointmentSummary';
+import { LinkFooter } from './LinkFooter';
 import { NoBookableRequest } from './NoBookableRequest';
 import { useAssessmentsQuery } from './useAssessmentsQuery';
 
@@ -56,23 +56,31 @@ export function AssessmentsScreen({ navigation }: RouteProps<'Assessments'>) {
 }
 
 function AppointmentCards({ appointments }: { appointments: AppointmentView[] }) {
-  const navigation = useNavigation();
-  const upcoming = listUpcoming(appointments, getCurrentTime());
-  const others = appointments.filter((appointment) => !upcoming.includes(appointment));
+  const { t } = useTranslation();
+  const upcomingAppointments = listUpcoming(appointments, getCurrentTime());
+  const closedAppointments = appointments.filter((row) => !upcomingAppointments.includes(row));
+  const renderCard = (row: AppointmentView) => <AppointmentCard key={row.id} appointment={row} />;
 
-  return [...upcoming, ...others].map((appointment) => (
+  return (
+    <>
+      {upcomingAppointments.map(renderCard)}
+      {closedAppointments.length > 0 && <Heading>{t('assessments.history')}</Heading>}
+      {closedAppointments.map(renderCard)}
+    </>
+  );
+}
+
+function AppointmentCard({ appointment }: { appointment: AppointmentView }) {
+  const navigation = useNavigation();
+  return (
     <Card
-      key={appointment.id}
       title={appointment.serviceName}
       onPress={() => navigation.navigate('AssessmentDetail', { appointmentId: appointment.id })}
     >
       <AppointmentSummary appointment={appointment} />
-      <Row>
-        <Column fills>
-          <AppointmentBadge appointment={appointment} />
-        </Column>
-        <Icon name="chevron-right" color="textSecondary" />
-      </Row>
+      <LinkFooter>
+        <AppointmentBadge appointment={appointment} />
+      </LinkFooter>
     </Card>
-  ));
+  );
 }

@@ -1,21 +1,20 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption, Heading } from '../../components/AppText';
+import { Heading } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { HelpLineButton } from '../../components/HelpLineButton';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
+import { Column } from '../../components/layout';
 import { MessageView } from '../../components/MessageView';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
-import { formatDistance, sortByDistance, type WithDistance } from '../../domain/distance';
+import { sortByDistance, type WithDistance } from '../../domain/distance';
 import type { BranchAvailability, BranchView } from '../../services/api/generated';
-import { formatCity } from '../branches/formatAddress';
+import { BranchSummaryCard } from '../branches/BranchSummaryCard';
 import { OriginCard } from '../branches/OriginCard';
 import { useSearchOrigin } from '../branches/useSearchOrigin';
+import { LinkFooter } from './LinkFooter';
 
 interface BranchChoiceProps {
   branches: BranchView[];
@@ -74,29 +73,18 @@ function BranchOption({ branch, onPress }: BranchOptionProps) {
   const { t } = useTranslation();
   const date = branch.nextFreeDate && formatDate(branch.nextFreeDate, DATE_PATTERNS.dayMonth);
   return (
-    <Card
-      title={branch.name}
-      aside={<AppText variant="bodyBold">{formatDistance(branch.distanceKm)}</AppText>}
-      onPress={onPress}
-    >
-      <Column gap="none">
-        <AppText>{branch.address}</AppText>
-        <Caption>{formatCity(branch)}</Caption>
-      </Column>
-      <Row>
-        <Column fills>
-          {date ? (
-            <Badge
-              tone="success"
-              icon="event-available"
-              label={t('assessments.booking.nextFreeDate', { date })}
-            />
-          ) : (
-            <Badge tone="neutral" icon="event-busy" label={t('assessments.booking.noFreeDate')} />
-          )}
-        </Column>
-        <Icon name="chevron-right" color="textSecondary" />
-      </Row>
-    </Card>
+    <BranchSummaryCard branch={branch} onPress={onPress}>
+      <LinkFooter>
+        {date ? (
+          <Badge
+            tone="success"
+            icon="event-available"
+            label={t('assessments.booking.nextFreeDate', { date })}
+          />
+        ) : (
+          <Badge tone="neutral" icon="event-busy" label={t('assessments.booking.noFreeDate')} />
+        )}
+      </LinkFooter>
+    </BranchSummaryCard>
   );
 }

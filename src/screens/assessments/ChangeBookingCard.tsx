@@ -9,14 +9,13 @@ import { Card } from '../../components/Card';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { HelpLineButton } from '../../components/HelpLineButton';
 import { showToast } from '../../components/ToastHost';
-import { isChangeable } from '../../domain/appointments';
+import { convertToBranchTime, formatLocalTime, isChangeable } from '../../domain/appointments';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { cacheAppointment } from '../../services/api/appointments';
 import { getProblem } from '../../services/api/failure';
 import { type AppointmentView, useCancelAppointmentMutation } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
-import { convertToBranchTime, formatLocalTime } from './describeStart';
 
 /** Reschedule and cancel, or the help line once the deadline has passed. */
 export function ChangeBookingCard({ appointment }: { appointment: AppointmentView }) {

@@ -1,11 +1,12 @@
 import { UTCDate } from '@date-fns/utc';
 import { addMonths } from 'date-fns/addMonths';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { Calendar } from 'react-native-calendars';
 
-import { AppText, Caption, Heading } from '../../components/AppText';
+import { Caption, Heading } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
@@ -14,10 +15,9 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { capitalizeText } from '../../domain/text';
 import { createStyles, radius, size, spacing, useTheme } from '../../theme';
-import { describeDay } from './describeStart';
+import { CalendarDay, VisibleRangeContext } from './CalendarDay';
 
 const MONTH_PATTERN = 'yyyy-MM-01';
-const DAY_DIAMETER = 40;
 
 interface FreeDayCalendarProps {
   /** In ascending order. */
@@ -35,6 +35,11 @@ export function FreeDayCalendar({ freeDates, selectedDate, onSelect }: FreeDayCa
     formatDate(addMonths(new UTCDate(month), offset), MONTH_PATTERN);
   const monthName = capitalizeText(formatDate(month, DATE_PATTERNS.monthYear));
   useAnnouncement(monthName);
+  // Without the weeks before and after the free days, the times fit on the screen too.
+  const visibleRange = {
+    firstDate: formatDate(startOfWeek(new UTCDate(freeDates[0] ?? month)), DATE_PATTERNS.iso),
+    lastDate: formatDate(endOfWeek(new UTCDate(freeDates.at(-1) ?? month)), DATE_PATTERNS.iso),
+  };
 
   return (
     <Card style={styles.card}>
@@ -55,19 +60,21 @@ export function FreeDayCalendar({ freeDates, selectedDate, onSelect }: FreeDayCa
           onPress={() => setMonth(getAdjacentMonth(1))}
         />
       </Row>
-      <Calendar
-        // A new instance for each month: on a change of month, the library announces it in English.
-        key={month}
-        current={month}
-        hideExtraDays
-        customHeader={WeekdayInitials}
-        dayComponent={Day}
-        markedDates={Object.fromEntries(
-          freeDates.map((date) => [date, { selected: date === selectedDate }]),
-        )}
-        onDayPress={({ dateString }) => onSelect(dateString)}
-        theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
-      />
+      <VisibleRangeContext value={visibleRange}>
+        <Calendar
+          // A new instance for each month: on a change of month, the library announces it in English.
+          key={month}
+          current={month}
+          hideExtraDays
+          customHeader={WeekdayInitials}
+          dayComponent={CalendarDay}
+          markedDates={Object.fromEntries(
+            freeDates.map((date) => [date, { selected: date === selectedDate }]),
+          )}
+          onDayPress={({ dateString }) => onSelect(dateString)}
+          theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
+        />
+      </VisibleRangeContext>
       <Caption isCentered style={styles.legend}>
         {t('assessments.booking.legend')}
       </Caption>
@@ -105,44 +112,7 @@ function WeekdayInitials() {
   );
 }
 
-interface DayProps {
-  date?: DateData;
-  /** Present for a free day. */
-  marking?: { selected?: boolean };
-  onPress?: (date?: DateData) => void;
-}
-
-function Day({ date, marking, onPress }: DayProps) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  if (!date) return null;
-  if (!marking) {
-    return (
-      <View aria-hidden style={styles.day}>
-        <AppText color="textSecondary" isSizeCapped>
-          {date.day}
-        </AppText>
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={marking.selected}
-      aria-label={t('assessments.booking.freeDay', { date: describeDay(date.dateString) })}
-      onPress={() => onPress?.(date)}
-      style={styles.day}
-    >
-      <View style={[styles.circle, marking.selected && styles.selectedCircle]}>
-        <AppText variant="bodyBold" color={marking.selected ? 'onPrimary' : 'primary'} isSizeCapped>
-          {date.day}
-        </AppText>
-      </View>
-    </Touchable>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(() => ({
   // Seven touch targets need nearly the whole width.
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   cell: { flex: 1 },
@@ -153,23 +123,4 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  day: {
-    alignSelf: 'stretch',
-    height: size.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  circle: {
-    width: '94%',
-    maxWidth: DAY_DIAMETER,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.chart,
-    backgroundColor: colors.tint,
-  },
-  selectedCircle: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '../../components/StatTile';
-import { listUpcoming } from '../../domain/appointments';
+import { formatLocalTime, listUpcoming } from '../../domain/appointments';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { useListAppointmentsQuery } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
-import { formatLocalTime } from './describeStart';
 
 export function NextAssessmentTile() {
   const { t } = useTranslation();

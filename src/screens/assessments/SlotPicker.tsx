@@ -10,11 +10,11 @@ import { Notice } from '../../components/Notice';
 import { QueryStateView } from '../../components/QueryStateView';
 import { ScrollToViewContext } from '../../components/ScrollTarget';
 import { SkeletonCards } from '../../components/Skeleton';
-import { isChangeable } from '../../domain/appointments';
+import { formatLocalTime, isChangeable } from '../../domain/appointments';
 import { useListSlotsQuery } from '../../services/api/appointments';
 import type { SlotView } from '../../services/api/generated';
 import { getCurrentTime } from '../../services/clock';
-import { describeDay, formatLocalTime } from './describeStart';
+import { describeDay } from './describeStart';
 import { FreeDayCalendar } from './FreeDayCalendar';
 
 const MAX_TILE_COUNT = 12;

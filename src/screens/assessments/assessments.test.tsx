@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
@@ -89,6 +89,43 @@ describe('booking', () => {
     await user.press(await screen.findByRole('radio', { name: /^Terça-feira, 3 de fevereiro/ }));
 
     expect(await screen.findByRole('radio', { name: '16h30' })).toBeOnTheScreen();
+  });
+
+  it('leaves out the weeks before the first free day', async () => {
+    await renderScreen('AssessmentTime', {
+      params: { requestId: 'request', serviceName: 'Auxílio', branch: CENTRAL_BRANCH },
+      arrange: ({ api }) => {
+        api.state.slots = [{ ...buildSlot(3, '08:00'), localDate: '2099-01-20' }];
+      },
+    });
+
+    expect(await screen.findByText('18', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText('17', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("opens a branch's times from its own screen", async () => {
+    const { user } = await renderScreen('BranchDetail', {
+      params: { branchId: CENTRAL_BRANCH.id },
+    });
+    await screen.findByText('Faltam 2 anos', { includeHiddenElements: true });
+
+    await user.press(await findButton(/^Faz perícia/));
+
+    expect(await findButton('Trocar de agência: Agência Centro')).toBeOnTheScreen();
+  });
+
+  it('waits for a refresh before it says that no request needs an assessment', async () => {
+    const { adapters, api } = await renderScreen('AssessmentBooking', {
+      arrange: ({ api }) => {
+        api.state.requests = [];
+      },
+    });
+    await findButton('Ver os serviços');
+    api.setFault({ path: '/requests', delayMs: Infinity });
+
+    await act(async () => adapters.pushGateway.emit({ type: 'refetch' }));
+
+    expect(await screen.findByRole('progressbar', { name: 'Carregando' })).toBeOnTheScreen();
   });
 
   it('asks for the request when two need an assessment', async () => {

@@ -1,34 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/layout';
-import { formatDistance, type WithDistance } from '../../domain/distance';
+import { Row } from '../../components/layout';
+import type { WithDistance } from '../../domain/distance';
 import { useAdapters } from '../../platform/environment';
 import type { BranchView } from '../../services/api/generated';
 import { createStyles } from '../../theme';
+import { BranchSummaryCard } from './BranchSummaryCard';
 import { DirectionsButton } from './DirectionsButton';
-import { formatCity } from './formatAddress';
 
 export function BranchCard({ branch }: { branch: WithDistance<BranchView> }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasMap = useAdapters().maps.PlaceMap !== undefined;
+  const hasMap = useAdapters().maps.BranchMap !== undefined;
   const action = t(hasMap ? 'branches.showMap' : 'branches.showDetails');
 
   return (
-    <Card
-      title={branch.name}
-      aside={<AppText variant="bodyBold">{formatDistance(branch.distanceKm)}</AppText>}
-    >
-      <Column gap="none">
-        <AppText>{branch.address}</AppText>
-        <Caption>{formatCity(branch)}</Caption>
-      </Column>
+    <BranchSummaryCard branch={branch}>
       <Row spreads>
         <Caption style={styles.hours}>{branch.hours}</Caption>
         {branch.offersAssessment ? (
@@ -48,7 +40,7 @@ export function BranchCard({ branch }: { branch: WithDistance<BranchView> }) {
         />
         <DirectionsButton branch={branch} variant="outlined" style={styles.action} />
       </Row>
-    </Card>
+    </BranchSummaryCard>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import type { RouteProps } from '../../navigation/types';
 import { useAdapters } from '../../platform/environment';
 import { type BranchView, useListBranchesQuery } from '../../services/api/generated';
 import { createStyles, radius } from '../../theme';
+import { BookAtBranchRow } from '../assessments/BookAtBranchRow';
 import { DirectionsButton } from './DirectionsButton';
 import { formatCity } from './formatAddress';
 
@@ -27,6 +27,7 @@ export function BranchDetailScreen({ navigation, route }: RouteProps<'BranchDeta
     <Screen
       title={t('branches.detail.title')}
       overlapsHeader
+      onRefresh={query.refetch}
       footer={branch && <DirectionsButton branch={branch} />}
     >
       <QueryStateView query={query}>
@@ -54,37 +55,31 @@ export function BranchDetailScreen({ navigation, route }: RouteProps<'BranchDeta
 function BranchDetails({ branch }: { branch: BranchView }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { PlaceMap } = useAdapters().maps;
+  const { BranchMap } = useAdapters().maps;
 
   return (
     <>
       <Card>
-        {PlaceMap ? (
+        {BranchMap ? (
           <View
             accessible
             role="img"
             aria-label={t('branches.detail.map', { name: branch.name })}
             style={styles.map}
           >
-            <PlaceMap place={branch} />
+            <BranchMap branch={branch} />
           </View>
         ) : (
           <Illustration icon="account-balance" emblem="location-on" />
         )}
-        <Heading variant="header" isCentered={!PlaceMap}>
+        <Heading variant="header" isCentered={!BranchMap}>
           {branch.name}
         </Heading>
         <DividedList>
           <ListRow icon="location-on" title={branch.address} description={formatCity(branch)} />
           <ListRow icon="schedule" title={branch.hours} description={t('branches.detail.hours')} />
           {branch.offersAssessment ? (
-            <ListRow
-              icon="medical-services"
-              title={t('branches.offersAssessment')}
-              description={t('branches.detail.assessmentYes')}
-              onPress={() => navigation.navigate('AssessmentBooking')}
-            />
+            <BookAtBranchRow branch={branch} />
           ) : (
             <ListRow
               icon="block"

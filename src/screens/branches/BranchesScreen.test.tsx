@@ -154,7 +154,7 @@ it('shows a map in the branch view where the phone can draw one', async () => {
   const { user } = await renderScreen('Branches', {
     arrange: ({ adapters }) => {
       adapters.location.permission = 'granted';
-      adapters.maps.PlaceMap = jest.fn(() => null);
+      adapters.maps.BranchMap = jest.fn(() => null);
     },
   });
 

@@ -16,10 +16,17 @@ describe('after an error while rendering', () => {
   });
   afterEach(() => consoleError.mockRestore());
 
-  it('shows the recovery screen and reports the class of the error', async () => {
-    const { adapters } = await renderScreen('Home', { arrange: corruptProfile });
+  it('shows the recovery screen', async () => {
+    await renderScreen('Home', { arrange: corruptProfile });
 
     expect(await screen.findByText('Algo deu errado no aplicativo')).toBeOnTheScreen();
+  });
+
+  it('reports the class of the error', async () => {
+    const { adapters } = await renderScreen('Home', { arrange: corruptProfile });
+
+    await screen.findByText('Algo deu errado no aplicativo');
+
     expect(adapters.crashReporter.reports[0]).toMatchObject({
       source: 'render',
       message: 'TypeError',

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { describeRecency } from '../../components/describeTime';
 import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
+import { useIsCompact } from '../../components/useIsCompact';
 import { DATE_PATTERNS, formatInstant } from '../../domain/dates';
 import { capitalizeText, spellDigits } from '../../domain/text';
 import type { InboxEntry } from '../../services/api/generated';
@@ -20,6 +21,7 @@ interface InboxCardProps {
 export function InboxCard({ entry, onPress }: InboxCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { icon, tone, title, subject } = describeEntry(entry);
   const isUnread = entry.readAt === null;
   const day = capitalizeText(describeRecency(entry.createdAt));
@@ -34,13 +36,13 @@ export function InboxCard({ entry, onPress }: InboxCardProps) {
         .join('. ')}
     >
       <Row style={styles.row}>
-        <IconTile name={icon} tone={tone} />
+        {!isCompact && <IconTile name={icon} tone={tone} />}
         <Column fills gap="xs">
           <AppText variant={isUnread ? 'bodyBold' : 'body'}>{title}</AppText>
           <Caption>{subject}</Caption>
           <Row wraps gap="sm">
             {isUnread && (
-              <View style={styles.newMark}>
+              <View style={styles.unreadBadge}>
                 <AppText variant="label" color="onAccent">
                   {t('inbox.new')}
                 </AppText>
@@ -56,7 +58,7 @@ export function InboxCard({ entry, onPress }: InboxCardProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'flex-start' },
-  newMark: {
+  unreadBadge: {
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.accent,

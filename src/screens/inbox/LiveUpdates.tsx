@@ -56,9 +56,9 @@ function usePushMessages() {
 function useAssessmentReminders() {
   const { localNotifications, crashReporter } = useAdapters();
   const { data: appointments } = useListAppointmentsQuery();
-  const openRequest = useEffectEvent(useOpenSubject().openRequest);
+  const openAppointment = useEffectEvent(useOpenSubject().openAppointment);
 
-  useEffect(() => localNotifications.onTap((id) => openRequest(id)), [localNotifications]);
+  useEffect(() => localNotifications.onTap((id) => openAppointment(id)), [localNotifications]);
 
   useEffect(() => {
     if (!appointments) return;

@@ -1,23 +1,14 @@
 import type { IconName } from '../../components/Icon';
 import { formatProtocol } from '../../domain/text';
 import { t } from '../../i18n';
-import type { InboxEntry, NotificationKind, RequestStatus } from '../../services/api/generated';
+import type { InboxEntry, NotificationKind } from '../../services/api/generated';
 import type { Tone } from '../../theme';
+import { REQUEST_STATUS_BADGES } from '../requests/requestStatus';
 
 interface Appearance {
   icon: IconName;
   tone: Tone;
 }
-
-const STATUS_APPEARANCES: Record<RequestStatus, Appearance> = {
-  submitted: { icon: 'send', tone: 'info' },
-  in_analysis: { icon: 'manage-search', tone: 'info' },
-  pending_requirement: { icon: 'upload-file', tone: 'warning' },
-  assessment_scheduled: { icon: 'event', tone: 'info' },
-  approved: { icon: 'check-circle', tone: 'success' },
-  denied: { icon: 'cancel', tone: 'danger' },
-  cancelled: { icon: 'block', tone: 'neutral' },
-};
 
 const KIND_APPEARANCES: Record<NotificationKind, Appearance> = {
   status_changed: { icon: 'assignment', tone: 'info' },
@@ -33,7 +24,9 @@ const KIND_APPEARANCES: Record<NotificationKind, Appearance> = {
 /** An entry names its subject by protocol only, since the service could reveal an illness. */
 export function describeEntry({ kind, status, protocol }: InboxEntry) {
   const subject = t('common.protocol.label', { number: formatProtocol(protocol) });
-  return kind === 'status_changed' && status
-    ? { ...STATUS_APPEARANCES[status], title: t(`inbox.status.${status}`), subject }
-    : { ...KIND_APPEARANCES[kind], title: t(`inbox.kind.${kind}`), subject };
+  if (kind === 'status_changed' && status) {
+    const { icon, tone } = REQUEST_STATUS_BADGES[status];
+    return { icon, tone, title: t(`inbox.status.${status}`), subject };
+  }
+  return { ...KIND_APPEARANCES[kind], title: t(`inbox.kind.${kind}`), subject };
 }

@@ -20,7 +20,7 @@ function addEntries({ api: { state } }: { api: MemoryApi }) {
 }
 
 function addBooking({ api }: { api: MemoryApi }) {
-  addAppointment(api.state);
+  addAppointment(api.state, { id: 'appointment' });
 }
 
 function emitMessage(adapters: FakeAdapters, message: PushMessage) {
@@ -154,21 +154,23 @@ describe('local reminders', () => {
     await waitForReminderCount(adapters, 0);
   });
 
-  it('open their request when a tap starts the app', async () => {
+  it('open their appointment when a tap starts the app', async () => {
     await renderScreen('Home', {
-      arrange: ({ api, adapters }) =>
-        adapters.localNotifications.emitTap(api.state.requests[0]!.id),
+      arrange: ({ api, adapters }) => {
+        addBooking({ api });
+        adapters.localNotifications.emitTap('appointment');
+      },
     });
 
-    expect(await screen.findByText(REQUEST_TEXT)).toBeOnTheScreen();
+    expect(await screen.findByText('O que levar')).toBeOnTheScreen();
   });
 
-  it('open their request after sign-in when tapped while signed out', async () => {
-    const { api, adapters, store } = await renderScreen('Welcome');
-    adapters.localNotifications.emitTap(api.state.requests[0]!.id);
+  it('open their appointment after sign-in when tapped while signed out', async () => {
+    const { adapters, store } = await renderScreen('Welcome', { arrange: addBooking });
+    adapters.localNotifications.emitTap('appointment');
 
     await act(() => store.dispatch(startSession(SEEDED_SESSION)));
 
-    expect(await screen.findByText(REQUEST_TEXT)).toBeOnTheScreen();
+    expect(await screen.findByText('O que levar')).toBeOnTheScreen();
   });
 });

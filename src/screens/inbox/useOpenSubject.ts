@@ -16,8 +16,8 @@ export function useOpenSubject() {
     }
   }
 
-  function openRequest(requestId: string) {
-    openRoute('RequestDetail', { requestId });
+  function openAppointment(appointmentId: string) {
+    openRoute('AssessmentDetail', { appointmentId });
   }
 
   function openEntry({ id, kind, subjectId, readAt }: InboxEntry) {
@@ -26,9 +26,9 @@ export function useOpenSubject() {
     if (kind === 'ombudsman_answered') {
       openRoute('OmbudsmanDetail', { messageId: subjectId });
     } else {
-      openRequest(subjectId);
+      openRoute('RequestDetail', { requestId: subjectId });
     }
   }
 
-  return { openRequest, openEntry };
+  return { openAppointment, openEntry };
 }

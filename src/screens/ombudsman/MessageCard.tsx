@@ -9,7 +9,8 @@ import { formatDate, formatInstant } from '../../domain/dates';
 import { formatProtocol, spellDigits } from '../../domain/text';
 import { t } from '../../i18n';
 import type { OmbudsmanSummary } from '../../services/api/generated';
-import { isOverdue, KIND_ICONS, MessageStatusBadge } from './messageStatus';
+import { KIND_ICONS } from './kindIcons';
+import { isOverdue, MessageStatusBadge } from './messageStatus';
 
 function describeTiming(message: OmbudsmanSummary): string {
   if (isOverdue(message)) {

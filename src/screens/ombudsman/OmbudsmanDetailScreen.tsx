@@ -8,11 +8,11 @@ import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { formatInstant } from '../../domain/dates';
-import { formatProtocol } from '../../domain/text';
 import type { RouteProps } from '../../navigation/types';
 import { useGetOmbudsmanMessageQuery } from '../../services/api/generated';
+import { RequestRow } from '../requests/RequestRow';
 import { AnswerCard } from './AnswerCard';
-import { KIND_ICONS } from './messageStatus';
+import { KIND_ICONS } from './kindIcons';
 
 export function OmbudsmanDetailScreen({ navigation, route }: RouteProps<'OmbudsmanDetail'>) {
   const { t } = useTranslation();
@@ -44,12 +44,9 @@ export function OmbudsmanDetailScreen({ navigation, route }: RouteProps<'Ombudsm
               </Card>
               {requestId && requestProtocol && requestServiceName && (
                 <Card title={t('ombudsman.detail.linkedRequest')}>
-                  <ListRow
-                    icon="assignment"
-                    title={requestServiceName}
-                    description={t('common.protocol.label', {
-                      number: formatProtocol(requestProtocol),
-                    })}
+                  <RequestRow
+                    serviceName={requestServiceName}
+                    protocol={requestProtocol}
                     onPress={() => navigation.navigate('RequestDetail', { requestId })}
                   />
                 </Card>

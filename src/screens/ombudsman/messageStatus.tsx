@@ -1,20 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeProps } from '../../components/Badge';
-import type { IconName } from '../../components/Icon';
-import type {
-  OmbudsmanKind,
-  OmbudsmanStatus,
-  OmbudsmanSummary,
-} from '../../services/api/generated';
+import type { OmbudsmanStatus, OmbudsmanSummary } from '../../services/api/generated';
 import { getToday } from '../../services/clock';
-
-export const KIND_ICONS: Record<OmbudsmanKind, IconName> = {
-  suggestion: 'lightbulb',
-  compliment: 'thumb-up',
-  complaint: 'campaign',
-  request: 'front-hand',
-};
 
 const STATUS_BADGES: Record<OmbudsmanStatus, Omit<BadgeProps, 'label'>> = {
   received: { tone: 'info', icon: 'schedule' },

@@ -11,6 +11,7 @@ import { Column } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 import { showToast } from '../../components/ToastHost';
+import { useBackInterception } from '../../components/useBackInterception';
 import {
   type EmailChangeInput,
   useConfirmEmailChangeMutation,
@@ -29,6 +30,7 @@ export function EmailCodeStep({ change, onCorrectAddress }: EmailCodeStepProps) 
   const [confirmChange, confirmation] = useConfirmEmailChangeMutation();
   const [requestChange, resend] = useRequestEmailChangeMutation();
   const finishEdit = useFinishEdit();
+  useBackInterception(true, onCorrectAddress);
 
   const submitCode = form.handleSubmit(async ({ code }) => {
     const { data } = await confirmChange({

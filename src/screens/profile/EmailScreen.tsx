@@ -31,22 +31,17 @@ export function EmailScreen() {
   const form = useAppForm<EmailChangeInput>({ email: '', password: '' });
   const [requestedChange, setRequestedChange] = useState<EmailChangeInput>();
 
-  return (
-    <>
-      {requestedChange ? (
-        <EmailCodeStep
-          change={requestedChange}
-          onCorrectAddress={() => setRequestedChange(undefined)}
-        />
-      ) : (
-        <ProfileLoader title={t('profile.email.edit')}>
-          {({ email }) => (
-            <NewEmailStep form={form} currentEmail={email} onCodeSent={setRequestedChange} />
-          )}
-        </ProfileLoader>
+  return requestedChange ? (
+    <EmailCodeStep
+      change={requestedChange}
+      onCorrectAddress={() => setRequestedChange(undefined)}
+    />
+  ) : (
+    <ProfileLoader title={t('profile.email.edit')}>
+      {({ email }) => (
+        <NewEmailStep form={form} currentEmail={email} onCodeSent={setRequestedChange} />
       )}
-      <LeaveGuard form={form} />
-    </>
+    </ProfileLoader>
   );
 }
 
@@ -111,6 +106,7 @@ function NewEmailStep({ form, currentEmail, onCodeSent }: NewEmailStepProps) {
         title={t('profile.email.warningTitle')}
         message={t('profile.email.warning')}
       />
+      <LeaveGuard form={form} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatInstant } from '../../domain/dates';
 import { useGetProfileQuery, useListOpenRequestsQuery } from '../../services/api/generated';
 import { combineQueries } from '../../services/api/queryState';
@@ -14,6 +15,7 @@ import { PersonalDataCard } from './PersonalDataCard';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const query = combineQueries({
     profile: useGetProfileQuery(),
     openRequests: useListOpenRequestsQuery(),
@@ -26,7 +28,7 @@ export function ProfileScreen() {
           <>
             <Card>
               <Row>
-                <Avatar name={profile.displayName} />
+                {!isCompact && <Avatar name={profile.displayName} />}
                 <Column fills gap="none">
                   <Heading>{profile.displayName}</Heading>
                   <Caption>

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { HelpLineButton } from '../../components/HelpLineButton';
 import { MessageView } from '../../components/MessageView';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
-import { CORRECTION_SERVICE_CODE } from './RecordIssuesCard';
+import { MISSING_PERIOD_CORRECTION } from './correctionRequest';
 
 export function RetiredMessage() {
   const { t } = useTranslation();
@@ -47,12 +47,7 @@ export function NoPeriodsMessage({ eligibleDate }: { eligibleDate: string | unde
       )}
       <Button
         label={t('retirement.requestCorrection')}
-        onPress={() =>
-          navigation.navigate('RequestForm', {
-            serviceCode: CORRECTION_SERVICE_CODE,
-            answers: { problem: 'missing_period' },
-          })
-        }
+        onPress={() => navigation.navigate('RequestForm', MISSING_PERIOD_CORRECTION)}
       />
       <Button
         variant="outlined"

@@ -60,16 +60,3 @@ export function EstimateCard({ estimate, today, simulationEffect }: EstimateCard
     </Card>
   );
 }
-
-/** What the estimates leave out. */
-export function EstimateLimits() {
-  const { t } = useTranslation();
-  return (
-    <Column gap="xs">
-      <Caption variant="label" color="text">
-        {t('retirement.limits.title')}
-      </Caption>
-      <Caption>{t('retirement.limits.message')}</Caption>
-    </Column>
-  );
-}

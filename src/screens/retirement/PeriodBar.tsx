@@ -1,17 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Caption } from '../../components/AppText';
 import { Column, Row } from '../../components/layout';
 import { BAR_HEIGHT } from '../../components/ProgressBar';
-import { formatDate } from '../../domain/dates';
 import type { Period } from '../../domain/retirement/contributionTime';
 import { splitTimeAxis, type TimeAxis } from '../../domain/retirement/timeAxis';
 import { createStyles, radius, type Tone, useTheme } from '../../theme';
-import { describePeriodDates } from './describePeriod';
-
-const MONTH_PATTERN = 'MM/yyyy';
+import { describePeriodDates, describePeriodMonths } from './describePeriod';
 
 interface PeriodBarProps extends PropsWithChildren {
   period: Period & { employerName: string };
@@ -22,10 +18,8 @@ interface PeriodBarProps extends PropsWithChildren {
 /** A period at its position on `axis`. Children go under the bar. */
 export function PeriodBar({ period, axis, tone, children }: PeriodBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { before, inside, after } = splitTimeAxis(axis, period);
-  const start = formatDate(period.startDate, MONTH_PATTERN);
   const backgroundColor = tone ? tones[tone].border : colors.primary;
 
   return (
@@ -38,14 +32,7 @@ export function PeriodBar({ period, axis, tone, children }: PeriodBarProps) {
       >
         <Row spreads gap="sm">
           <AppText style={styles.name}>{period.employerName}</AppText>
-          <Caption>
-            {period.endDate === null
-              ? t('retirement.periods.openMonths', { start })
-              : t('retirement.periods.months', {
-                  start,
-                  end: formatDate(period.endDate, MONTH_PATTERN),
-                })}
-          </Caption>
+          <Caption>{describePeriodMonths(period)}</Caption>
         </Row>
         <View style={styles.track}>
           <View style={{ flexGrow: before }} />

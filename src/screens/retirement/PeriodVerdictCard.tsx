@@ -10,7 +10,7 @@ import type { RecordIssue } from '../../domain/retirement/recordIssues';
 import type { ContributionPeriodView } from '../../services/api/generated';
 import { describeCategory, describePeriodDates } from './describePeriod';
 import type { PeriodReviewValues } from './periodReview';
-import { RecordIssueNotice } from './RecordIssuesCard';
+import { RecordIssueNotice } from './RecordIssueNotice';
 
 const MAX_REASON_LENGTH = 500;
 

@@ -14,7 +14,8 @@ import { useListOpenRequestsQuery, useListServiceTypesQuery } from '../../servic
 import { combineQueries } from '../../services/api/queryState';
 import { ApplicationStep } from './ApplicationStep';
 import { EligibilityNotices } from './EligibilityNotices';
-import { EstimateCard, EstimateLimits } from './EstimateCard';
+import { EstimateCard } from './EstimateCard';
+import { EstimateLimits } from './EstimateLimits';
 import { estimateServices } from './serviceEstimates';
 import { useRetirementRecord } from './useRetirementRecord';
 import { useSimulatedPeriods } from './useSimulatedPeriods';

@@ -18,7 +18,7 @@ import { useRetirementRecord } from './useRetirementRecord';
 
 const RING_SIZE = 76;
 /** The ring is full only for someone who can apply. */
-const MAX_INCOMPLETE_SHARE = 0.99;
+const MAX_INCOMPLETE_FRACTION = 0.99;
 const MIN_TEXT_WIDTH = 180;
 
 /** Home's summary of the estimate. It leaves simulated periods out, and is absent for a retiree. */
@@ -54,16 +54,16 @@ export function RetirementCard() {
   if (estimate.eligibleDate === record.today) {
     return (
       <CalculatorLink
-        ring={<ProgressRing share={1} />}
+        ring={<ProgressRing fraction={1} />}
         headline={t('retirement.summary.eligible')}
         detail={t('retirement.summary.eligibleEstimate')}
       />
     );
   }
-  const share = Math.min(MAX_INCOMPLETE_SHARE, ...Object.values(estimate.progress));
+  const fraction = Math.min(MAX_INCOMPLETE_FRACTION, ...Object.values(estimate.progress));
   return (
     <CalculatorLink
-      ring={<ProgressRing share={share} />}
+      ring={<ProgressRing fraction={fraction} />}
       headline={describeCountdown(record.today, estimate.eligibleDate)}
       detail={t('retirement.card.estimate', {
         date: formatDate(estimate.eligibleDate, DATE_PATTERNS.monthYear),
@@ -101,27 +101,27 @@ function CalculatorLink({ ring, headline, detail }: CalculatorLinkProps) {
   );
 }
 
-function ProgressRing({ share }: { share: number }) {
+function ProgressRing({ fraction }: { fraction: number }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
       <Circle
         animated={false}
-        progress={share}
+        progress={fraction}
         size={RING_SIZE}
         thickness={spacing.sm}
         borderWidth={0}
         strokeCap="round"
-        color={share === 1 ? tones.success.border : colors.primary}
+        color={fraction === 1 ? tones.success.border : colors.primary}
         unfilledColor={colors.tint}
       />
       <View style={styles.ringLabel}>
-        {share === 1 ? (
+        {fraction === 1 ? (
           <Icon name="check" size={RING_SIZE / 2} tone="success" />
         ) : (
           <AppText variant="section" color="heading" isSizeCapped>
-            {Math.round(share * 100)}%
+            {Math.round(fraction * 100)}%
           </AppText>
         )}
       </View>

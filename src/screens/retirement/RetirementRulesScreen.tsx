@@ -16,7 +16,7 @@ import {
 } from '../../domain/retirement/estimateRetirement';
 import { NoRulesMessage, RetiredMessage } from './CalculatorMessages';
 import { describeRule } from './describeEstimate';
-import { EstimateLimits } from './EstimateCard';
+import { EstimateLimits } from './EstimateLimits';
 import { RuleConditions } from './RuleConditions';
 import { type RetirementRecord, useRetirementRecord } from './useRetirementRecord';
 import { useSimulatedPeriods } from './useSimulatedPeriods';

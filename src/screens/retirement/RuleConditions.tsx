@@ -28,14 +28,14 @@ export function RuleConditions({ estimate }: { estimate: RuleEstimate }) {
         }
         held={describeDuration(estimate.age)}
         required={minimumAge}
-        share={progress.age}
+        fraction={progress.age}
       />
       <Condition
         label={t('retirement.conditions.contribution')}
         status={describeStatus(estimate.missingContribution)}
         held={describeDuration(estimate.countedTime)}
         required={describeDuration(estimate.requiredTime)}
-        share={progress.contribution}
+        fraction={progress.contribution}
       />
       {step.minPoints !== null && (
         <Condition
@@ -47,7 +47,7 @@ export function RuleConditions({ estimate }: { estimate: RuleEstimate }) {
           }
           held={t('retirement.conditions.pointCount', { points })}
           required={t('retirement.conditions.pointCount', { points: step.minPoints })}
-          share={progress.points}
+          fraction={progress.points}
         />
       )}
       {estimate.omitsReducedRateTime && (
@@ -63,32 +63,32 @@ interface ConditionProps {
   held: string;
   /** Null when the rule sets no minimum. */
   required: string | null;
-  share: number;
+  fraction: number;
 }
 
-function Condition({ label, status, held, required, share }: ConditionProps) {
+function Condition({ label, status, held, required, fraction }: ConditionProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const tone = share === 1 ? 'success' : undefined;
+  const tone = fraction === 1 ? 'success' : undefined;
   const heldText = t('retirement.conditions.held', { amount: held });
   const requiredText = required && t('retirement.conditions.required', { amount: required });
   const spokenText = [`${label}: ${status}`, heldText, requiredText].filter(Boolean).join('. ');
 
   return (
     <Column gap="xs" accessible role="group" aria-label={spokenText}>
-      <Row spreads gap="xs">
+      <Row spreads gap="sm">
         <AppText variant="bodyMedium">{label}</AppText>
-        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
-      </Row>
-      {required !== null && <ProgressBar fraction={share} tone={tone} />}
-      <Row spreads gap="xs">
         <AppText variant="bodyBold" tone={tone} style={styles.text}>
           {status}
         </AppText>
+      </Row>
+      {required !== null && <ProgressBar fraction={fraction} tone={tone} />}
+      <Row spreads gap="sm" style={styles.figures}>
         <Caption style={styles.text}>{heldText}</Caption>
+        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
       </Row>
     </Column>
   );
 }
 
-const useStyles = createStyles(() => ({ text: { flexShrink: 1 } }));
+const useStyles = createStyles(() => ({ text: { flexShrink: 1 }, figures: { rowGap: 0 } }));

@@ -1,23 +1,6 @@
 import { estimateRetirement } from '../../domain/retirement/estimateRetirement';
 import { rules } from '../../test/retirement/referenceCases';
 import { describeCountdown, describeRule, describeSimulation } from './describeEstimate';
-import { describeDuration, describeIndicator, describeMissingTime } from './describePeriod';
-
-it.each([
-  [{ years: 0, months: 0, days: 0 }, '0 dias'],
-  [{ years: 13, months: 0, days: 0 }, '13 anos'],
-  [{ years: 1, months: 0, days: 2 }, '1 ano e 2 dias'],
-  [{ years: 7, months: 1, days: 29 }, '7 anos, 1 mês e 29 dias'],
-])('words the duration %j', (duration, expectedText) => {
-  expect(describeDuration(duration)).toBe(expectedText);
-});
-
-it.each([
-  [{ years: 0, months: 1, days: 0 }, 'falta 1 mês'],
-  [{ years: 1, months: 1, days: 0 }, 'faltam 1 ano e 1 mês'],
-])('makes the verb agree with the missing time %j', (duration, expectedText) => {
-  expect(describeMissingTime(duration)).toBe(expectedText);
-});
 
 it.each([
   ['2029-04-25', 'Faltam 2 anos e 3 meses'],
@@ -33,12 +16,6 @@ it.each([
   ['2031-01-11', 'Com simulação: 1 dia mais tarde'],
 ])('words a simulation that moves 2031-01-10 to %s', (simulatedDate, expectedText) => {
   expect(describeSimulation('2031-01-10', simulatedDate).effect).toBe(expectedText);
-});
-
-it('words an unknown pending indicator without its code', () => {
-  expect(describeIndicator('PXYZ')).toBe(
-    'Este período tem uma pendência e precisa ser confirmado.',
-  );
 });
 
 it.each([

@@ -63,3 +63,11 @@ export function describeIndicator(indicator: string): string {
   const fallback = isPendingIndicator(indicator) ? 'otherPending' : 'other';
   return t(`retirement.indicators.${INDICATOR_MEANINGS.get(indicator) ?? fallback}`);
 }
+
+/** "03/2005 a 12/2010", "desde 09/2022", or "12/2022" for a period within one month. */
+export function describePeriodMonths({ startDate, endDate }: Period): string {
+  const start = formatDate(startDate, 'MM/yyyy');
+  if (endDate === null) return t('retirement.periods.openMonths', { start });
+  const end = formatDate(endDate, 'MM/yyyy');
+  return start === end ? start : t('retirement.periods.months', { start, end });
+}

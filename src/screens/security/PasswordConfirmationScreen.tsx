@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PasswordField } from '../../components/form/PasswordField';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { type MutationState, SubmitButton } from '../../components/form/SubmitButton';
 import { useAppForm } from '../../components/form/useAppForm';
 import type { IconName } from '../../components/Icon';
 import { DividedList, ListRow } from '../../components/ListRow';
@@ -15,7 +15,7 @@ interface PasswordConfirmationScreenProps {
   /** What the user should know before confirming. */
   points: { icon: IconName; title: string; description: string }[];
   button: Pick<ButtonProps, 'icon' | 'label' | 'variant'>;
-  mutation: { isLoading: boolean; error?: unknown };
+  mutation: MutationState;
   onConfirm: (passwordConfirmation: PasswordConfirmation) => unknown;
 }
 

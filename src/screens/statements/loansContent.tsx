@@ -53,7 +53,7 @@ function MarginCard({ month, summary }: Pick<Loans, 'month' | 'summary'>) {
             margin: formatMoney(margin.amount),
           })}
         />
-        <ProgressBar fraction={usedFraction} />
+        <ProgressBar fraction={usedFraction} tone={isOverMargin ? 'warning' : undefined} />
         <ValueRow label={t('statements.loans.freeMargin')} value={formatMoney(freeMargin)} />
       </Column>
       {isOverMargin && (

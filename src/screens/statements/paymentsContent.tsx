@@ -22,6 +22,7 @@ export function buildPaymentsContent(
 ): StatementContent {
   const payments = groupPaymentsByMonth(entries);
   const { creditTotal, deductionTotal, netAmount } = computePaymentTotals(entries);
+  const hasDeductions = payments.some(({ deductions }) => deductions.length > 0);
 
   const shareMonth = (month: string) =>
     shareDocument((issuance) =>
@@ -36,15 +37,19 @@ export function buildPaymentsContent(
     summary: (
       <SummaryCard label={t('statements.payments.total')} figure={formatMoney(netAmount)}>
         {range.first !== range.last && <PaymentChart range={range} payments={payments} />}
-        <Divider />
-        <Column gap="xs">
-          <AmountRow label={t('statements.payments.beforeDeductions')} amount={creditTotal} />
-          <AmountRow
-            label={t('statements.payments.deductions')}
-            variant="deduction"
-            amount={deductionTotal}
-          />
-        </Column>
+        {hasDeductions && (
+          <>
+            <Divider />
+            <Column gap="xs">
+              <AmountRow label={t('statements.payments.beforeDeductions')} amount={creditTotal} />
+              <AmountRow
+                label={t('statements.payments.deductions')}
+                variant="deduction"
+                amount={deductionTotal}
+              />
+            </Column>
+          </>
+        )}
       </SummaryCard>
     ),
     cards: payments.map((payment) => (

@@ -35,22 +35,24 @@ export function useStatement({ type, benefits, benefit, chosenRange }: Statement
   const profile = useGetProfileQuery();
   const periods = useListContributionPeriodsQuery(undefined, { skip: !isContribution });
   // It stays subscribed, so that the pickers keep their bounds while another range loads or fails.
-  const newest = useGetStatementQuery(scope || skipToken);
-  const newestRange = newest.currentData?.range;
+  const newestQuery = useGetStatementQuery(scope || skipToken);
+  const newestRange = newestQuery.currentData?.range;
   const isNewestChosen =
     chosenRange?.first === newestRange?.first && chosenRange?.last === newestRange?.last;
   const otherRange = isNewestChosen ? undefined : chosenRange;
-  const other = useGetStatementQuery(scope && otherRange ? { ...scope, ...otherRange } : skipToken);
+  const otherQuery = useGetStatementQuery(
+    scope && otherRange ? { ...scope, ...otherRange } : skipToken,
+  );
 
   const combineNeededQueries = (): QueryState<StatementData> => {
     if (isContribution) return combineQueries({ profile, periods });
     if (!benefit) return combineQueries({ profile, benefits });
-    return combineQueries({ profile, statement: otherRange ? other : newest });
+    return combineQueries({ profile, statement: otherRange ? otherQuery : newestQuery });
   };
 
   return {
     query: combineNeededQueries(),
     range: chosenRange ?? newestRange,
-    availableRange: newest.currentData?.availableRange,
+    availableRange: newestQuery.currentData?.availableRange,
   };
 }

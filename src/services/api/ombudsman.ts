@@ -1,7 +1,7 @@
 import { api, type OmbudsmanPage } from './generated';
 import { cursorPagingOptions } from './paging';
 
-export const ombudsmanApi = api.injectEndpoints({
+const ombudsmanApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOmbudsmanPages: build.infiniteQuery<OmbudsmanPage, void, string | null>({
       infiniteQueryOptions: cursorPagingOptions,

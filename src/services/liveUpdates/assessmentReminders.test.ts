@@ -3,7 +3,6 @@ import { synchronizeReminders } from './assessmentReminders';
 
 const BOOKING = {
   id: 'appointment',
-  requestId: 'request',
   status: 'booked',
   start: '2027-03-10T13:20:00Z',
   localDate: '2027-03-10',

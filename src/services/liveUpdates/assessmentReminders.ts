@@ -1,3 +1,4 @@
+import { formatLocalTime } from '../../domain/appointments';
 import { DATE_PATTERNS, formatDate } from '../../domain/dates';
 import { t } from '../../i18n';
 import type { LocalNotification, LocalNotifications } from '../../platform/localNotifications';
@@ -8,21 +9,19 @@ const HOUR_MS = 60 * 60 * 1000;
 /** The second also serves a booking made less than a day ahead. */
 const LEAD_HOURS = [24, 3];
 
-type Booking = Pick<
-  AppointmentView,
-  'id' | 'requestId' | 'status' | 'start' | 'localDate' | 'localTime'
->;
+type Booking = Pick<AppointmentView, 'id' | 'status' | 'start' | 'localDate' | 'localTime'>;
 
-function buildReminders({ id, requestId, start, localDate, localTime }: Booking) {
+function buildReminders(booking: Booking) {
+  const { id: appointmentId, start, localDate } = booking;
   const body = t('inbox.reminder.body', {
     date: formatDate(localDate, DATE_PATTERNS.dayMonth),
-    time: formatDate(`${localDate}T${localTime}Z`, DATE_PATTERNS.time),
+    time: formatLocalTime(booking),
   });
   return LEAD_HOURS.map((leadHours): LocalNotification => {
     const triggerTime = Date.parse(start) - leadHours * HOUR_MS;
     // The id changes with the time, so a moved booking's old reminders are cancelled.
-    const reminderId = `${id}:${leadHours}:${triggerTime}`;
-    return { id: reminderId, title: t('inbox.reminder.title'), body, triggerTime, requestId };
+    const id = `${appointmentId}:${leadHours}:${triggerTime}`;
+    return { id, title: t('inbox.reminder.title'), body, triggerTime, appointmentId };
   });
 }
 
@@ -37,7 +36,9 @@ export async function synchronizeReminders(
     .flatMap(buildReminders);
   const scheduledIds = await notifications.listScheduledIds();
   if (signal.aborted) return;
-  const obsoleteIds = scheduledIds.filter((id) => reminders.every((each) => each.id !== id));
+  const obsoleteIds = scheduledIds.filter((id) =>
+    reminders.every((reminder) => reminder.id !== id),
+  );
   await Promise.all(obsoleteIds.map((id) => notifications.cancel(id)));
 
   const missingReminders = reminders.filter(

@@ -7,7 +7,7 @@ import type { PdfDocument } from '../../platform/documents';
 import type { DeclarationRecord } from '../api/generated';
 import { describeBenefitStatus, describeDeclaredPeriod } from '../describeStatement';
 import { type Html, html } from './html';
-import { buildPdfDocument, type Fact, renderFacts } from './layout';
+import { buildPdfDocument, type Field, renderFields } from './layout';
 
 function renderVerification({
   qrCode,
@@ -40,12 +40,12 @@ export function buildDeclarationPdf(declaration: DeclarationRecord): PdfDocument
       period,
     },
   );
-  const benefitFacts: Fact[] = [
+  const benefitFields: Field[] = [
     [t('declarations.pdf.kind'), declaration.benefitKind],
     [t('declarations.pdf.startDate'), formatDate(declaration.benefitStartDate)],
     [t('declarations.pdf.endDate'), benefitEndDate && formatDate(benefitEndDate)],
   ];
-  const keyFacts: Fact[] = [
+  const keyFields: Field[] = [
     [t('declarations.benefitNumber'), formatBenefitNumber(declaration.benefitNumber)],
     [t('declarations.monthlyAmount'), formatMoney(declaration.monthlyAmount)],
     [t('declarations.status'), describeBenefitStatus(benefitActive)],
@@ -58,8 +58,8 @@ export function buildDeclarationPdf(declaration: DeclarationRecord): PdfDocument
       period,
       body: [
         html`<p class="statement">${statement}</p>`,
-        renderFacts(benefitFacts),
-        renderFacts(keyFacts, { areTotals: true }),
+        renderFields(benefitFields),
+        renderFields(keyFields, { areTotals: true }),
         renderVerification(declaration),
       ],
       note: t('declarations.pdf.asIssued'),

@@ -24,8 +24,8 @@ const LOGO = html`<svg width="36" height="36" viewBox="0 0 96 96" aria-hidden="t
   <path d="M35 73a13 12 0 0 1 26 0z" fill="${primary}" />
 </svg>`;
 
-/** A fact whose value is null is left out. */
-export type Fact = [label: string, value: string | null];
+/** A field whose value is null is left out. */
+export type Field = [label: string, value: string | null];
 
 export interface Issuance {
   holder: Pick<Profile, 'fullName' | 'socialName' | 'cpf'>;
@@ -40,14 +40,14 @@ interface DocumentParts {
   fileNameSuffix: string;
   benefit?: Pick<BenefitRecord, 'kind' | 'number'>;
   period: string;
-  totals?: Fact[];
+  totals?: Field[];
   body: HtmlContent;
   note?: string;
 }
 
-export function renderFacts(facts: Fact[], { areTotals = false } = {}): Html {
+export function renderFields(fields: Field[], { areTotals = false } = {}): Html {
   return html`<dl class="${clsx({ totals: areTotals })}">
-    ${facts.map(
+    ${fields.map(
       ([label, value]) =>
         value !== null &&
         html`<div>
@@ -71,7 +71,7 @@ export function buildPdfDocument(
   { holder, issueDate, dataDate }: Issuance,
   { title, fileNameSuffix, benefit, period, totals, body, note }: DocumentParts,
 ): PdfDocument {
-  const facts: Fact[] = [
+  const fields: Field[] = [
     [t('statements.pdf.holder'), holder.fullName],
     [t('statements.pdf.socialName'), holder.socialName],
     [t('statements.pdf.cpf'), formatCpf(holder.cpf)],
@@ -91,7 +91,7 @@ export function buildPdfDocument(
           <h1>${title}</h1>
           <div class="brand">${LOGO}${t('common.appName')}</div>
         </header>
-        ${renderFacts(facts)} ${totals && renderFacts(totals, { areTotals: true })} ${body}
+        ${renderFields(fields)} ${totals && renderFields(totals, { areTotals: true })} ${body}
         <p class="note">
           ${note} ${t('statements.pdf.footer')}
           ${dataDate !== issueDate && t('statements.pdf.dataDate', { date: formatDate(dataDate) })}

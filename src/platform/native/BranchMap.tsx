@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-import type { PlaceMapProps } from '../maps';
+import type { BranchMapProps } from '../maps';
 
 /** About 900 m. */
 const SPAN_DEGREES = 0.008;
 
-export function PlaceMap({ place }: PlaceMapProps) {
-  const coordinate = { latitude: place.lat, longitude: place.lng };
+export function BranchMap({ branch }: BranchMapProps) {
+  const coordinate = { latitude: branch.lat, longitude: branch.lng };
   return (
     // Static, because it sits in a scrolling page. Android's lite mode draws a bitmap.
     <MapView
@@ -20,7 +20,7 @@ export function PlaceMap({ place }: PlaceMapProps) {
       initialRegion={{ ...coordinate, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
       style={StyleSheet.absoluteFill}
     >
-      <Marker coordinate={coordinate} title={place.name} />
+      <Marker coordinate={coordinate} title={branch.name} />
     </MapView>
   );
 }
