@@ -51,12 +51,7 @@ async def test_extreme_value_in_any_field_gives_no_5xx(authorized_client, route,
         for extreme_value in EXTREME_VALUES.get(type(value), [])
     ]
 
-    failing_bodies = [
-        body
-        for body in [*bodies, {"a\ud800b": 1}]
-        if (
-            await send_call(authorized_client, route, sample, arguments | {"body": body})
-        ).is_server_error
-    ]
+    for body in [*bodies, {"a\ud800b": 1}]:
+        response = await send_call(authorized_client, route, sample, arguments | {"body": body})
 
-    assert failing_bodies == []
+        assert not response.is_server_error, ascii(body)

@@ -14,7 +14,7 @@ from amparo.identity.registration import consume_token
 from amparo.identity.service import clear_lock
 from amparo.jobs.service import enqueue_job
 from amparo.sessions.models import DeviceCredential
-from amparo.sessions.service import end_sessions
+from amparo.sessions.service import Caller, end_sessions, load_caller
 from amparo.sessions.sign_in import reset_sign_in_attempts
 
 EMAIL_IN_USE_DETAIL = "email belongs to another account"
@@ -72,6 +72,12 @@ async def recover_user(
     await replace_password(
         session, user_id=user.id, password_hash=password_hash, except_session_id=None
     )
+
+
+async def lock_own_account(session: AsyncSession, *, caller: Caller) -> None:
+    """Raise if a password reset or a closure has ended the session since it was authenticated."""
+    await session.execute(select(User.id).where(User.id == caller.user_id).with_for_update())
+    await load_caller(session, session_id=caller.session_id)
 
 
 async def replace_password(

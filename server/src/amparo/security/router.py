@@ -14,7 +14,7 @@ from amparo.security.schemas import (
     PasswordConfirmation,
 )
 from amparo.sessions import device_credentials
-from amparo.sessions.dependencies import CurrentCaller
+from amparo.sessions.dependencies import CurrentCaller, ReadingCaller
 from amparo.sessions.schemas import DeviceSecretInput
 
 router = APIRouter()
@@ -26,10 +26,12 @@ async def change_password(
 ) -> None:
     """End the other sessions and every device credential. Errors: wrong_password, throttled."""
     await confirm_password(user_id=caller.user_id, password=body.current_password)
+    password_hash = await hash_password(body.new_password)
+    await accounts.lock_own_account(session, caller=caller)
     await accounts.replace_password(
         session,
         user_id=caller.user_id,
-        password_hash=await hash_password(body.new_password),
+        password_hash=password_hash,
         except_session_id=caller.session_id,
     )
 
@@ -49,11 +51,12 @@ async def close_account(
 ) -> None:
     """Delete the login and keep the agency's records. Errors: wrong_password, throttled."""
     await confirm_password(user_id=caller.user_id, password=body.password)
+    await accounts.lock_own_account(session, caller=caller)
     await accounts.close_account(session, user_id=caller.user_id)
 
 
 @router.get("/devices", tags=["devices"])
-async def list_devices(caller: CurrentCaller, connection: ReadConnection) -> list[Device]:
+async def list_devices(caller: ReadingCaller, connection: ReadConnection) -> list[Device]:
     return await devices.list_devices(connection, caller=caller)
 
 
