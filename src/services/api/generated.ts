@@ -885,7 +885,7 @@ export type RequestDetail = {
   /** Oldest first */
   events: RequestEventView[];
   answers: AnswerView[];
-  photos: RequestPhotoView[];
+  attachments: RequestPhotoView[];
   periodReview: PeriodReviewView | null;
   appealedRequest: RequestSummary | null;
 };
@@ -1046,6 +1046,7 @@ export type Profile = {
   address: Address | null;
   bankAccount: MaskedBankAccount | null;
   verifiedAt: string;
+  createdAt: string;
 };
 export type AddressInput = {
   cep: string;
