@@ -44,6 +44,7 @@ export function createProfileState() {
     },
     bankAccount: { bankCode: '104', accountKind: 'checking', accountSuffix: '21-4' },
     verifiedAt: getRelativeInstant(-6),
+    createdAt: getRelativeInstant(-6),
   };
   return { profile };
 }

@@ -39,7 +39,7 @@ export function buildRequest(overrides: Partial<RequestDetail> = {}): RequestDet
       },
     ],
     answers: [],
-    photos: [],
+    attachments: [],
     periodReview: null,
     appealedRequest: null,
     createdAt,
@@ -92,7 +92,7 @@ export function buildPendingRequest(): RequestDetail {
       value,
       choiceLabel,
     })),
-    photos: [buildPhoto('Certidão de óbito'), buildPhoto('Certidão de óbito')],
+    attachments: [buildPhoto('Certidão de óbito'), buildPhoto('Certidão de óbito')],
   });
   moveRequest(request, 'in_analysis', { dayOffset: -5 });
   return moveRequest(request, 'pending_requirement', {

@@ -78,7 +78,7 @@ function insertRequest(state: MemoryState, service: ServiceTypeView, body: Reque
     requiresAssessment: service.requiresAssessment,
     contactPreference: body.contactPreference ?? 'app',
     answers: buildAnswers(service, body),
-    photos: service.formFields.flatMap(({ key, label }) =>
+    attachments: service.formFields.flatMap(({ key, label }) =>
       (body.photos?.[key] ?? []).map((uploadId) => buildPhoto(label, uploadId)),
     ),
     periodReview: body.periodReview ? buildPeriodReview(state, body.periodReview) : null,
@@ -91,8 +91,8 @@ function insertRequest(state: MemoryState, service: ServiceTypeView, body: Reque
 }
 
 function attachDocuments(request: RequestDetail, body: DocumentSubmission): void {
-  request.photos = [
-    ...request.photos.filter(({ uploadId }) => !body.replacedUploadIds?.includes(uploadId)),
+  request.attachments = [
+    ...request.attachments.filter(({ uploadId }) => !body.replacedUploadIds?.includes(uploadId)),
     ...body.uploadIds.map((uploadId) => buildPhoto(null, uploadId)),
   ];
   addEvent(request, { kind: 'documents_sent', author: 'user', message: body.note || null });

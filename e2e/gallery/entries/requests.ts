@@ -116,7 +116,10 @@ export const requestsEntries: GalleryEntry[] = [
   },
   {
     name: 'send-documents-replacement',
-    ...showRequest(() => ({ ...buildPendingRequest(), photos: buildFivePhotos() }), '/documents'),
+    ...showRequest(
+      () => ({ ...buildPendingRequest(), attachments: buildFivePhotos() }),
+      '/documents',
+    ),
     act: async (page) => {
       await addPhotos(page);
       await page.getByRole('checkbox').first().click();
@@ -125,7 +128,7 @@ export const requestsEntries: GalleryEntry[] = [
   },
   {
     name: 'send-documents-full',
-    ...showRequest(() => buildRequest({ photos: buildFivePhotos() }), '/documents'),
+    ...showRequest(() => buildRequest({ attachments: buildFivePhotos() }), '/documents'),
     expectedText: 'Este pedido já tem 5 fotos',
   },
 ];

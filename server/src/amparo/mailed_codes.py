@@ -15,10 +15,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 from amparo.accounts.models import User
 from amparo.clock import get_current_time
 from amparo.database import Base
+from amparo.digit_codes import generate_digits, parse_digits
 from amparo.hashing import hash_secret
 from amparo.mail.service import send_mail
 from amparo.persons.models import InsuredPerson
-from amparo.schemas import FieldErrorCode, remove_separators
+from amparo.schemas import FieldErrorCode
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -39,8 +40,8 @@ class MailedCode(Base):
 
 
 def parse_code(text: str) -> str:
-    digits = remove_separators(text)
-    if len(digits) != CODE_LENGTH or not digits.isdecimal():
+    digits = parse_digits(text, length=CODE_LENGTH)
+    if digits is None:
         raise PydanticCustomError(FieldErrorCode.INVALID.value, "Code must have 6 digits")
     return digits
 
@@ -57,7 +58,7 @@ async def send_code(
     session: AsyncSession, model: type[MailedCode], *, user: User, recipient: str, template: str
 ) -> None:
     """Replace the user's code. Call it from a job, so that the lifetime starts at delivery."""
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    code = generate_digits(CODE_LENGTH)
     values = {
         "code_hash": hash_code(user=user, recipient=recipient, code=code),
         "failure_count": 0,

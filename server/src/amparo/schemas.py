@@ -17,6 +17,7 @@ from pydantic import (
     Field,
     PlainSerializer,
     StringConstraints,
+    ValidationInfo,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
@@ -99,6 +100,11 @@ class StateCode(StrEnum):
     TO = "TO"
 
 
+def remove_invisible_marks(text: str) -> str:
+    """Drop the direction marks and zero-width characters that chat apps add to copied text."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
+
+
 def remove_separators(text: str) -> str:
     """Drop spaces, punctuation and invisible marks, keeping letters and digits."""
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", text)))
@@ -119,6 +125,15 @@ def reject_future_date(value: date) -> date:
     if value > get_brasilia_date():
         raise PydanticCustomError(FieldErrorCode.FUTURE_DATE.value, "Date must not be after today")
     return value
+
+
+def reject_end_before_start(end_date: date, info: ValidationInfo) -> date:
+    """Compare with the model's `start_date`, which must be declared before this field."""
+    if end_date < info.data.get("start_date", date.min):
+        raise PydanticCustomError(
+            FieldErrorCode.END_BEFORE_START.value, "endDate must not be before startDate"
+        )
+    return end_date
 
 
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=WITHOUT_NUL)]

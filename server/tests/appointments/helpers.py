@@ -1,9 +1,5 @@
 from datetime import UTC, datetime
 
-from sqlalchemy import select
-
-from amparo.database import database
-from amparo.notifications.models import Notification
 from tests.support.factories import build_idempotency_headers, create_request, create_service_type
 
 NOW = datetime(2027, 1, 11, 15, tzinfo=UTC)
@@ -54,8 +50,3 @@ async def fetch_free_times(client, branch_id):
 
 async def fetch_appointment(client):
     return (await client.get("/appointments")).json()[0]
-
-
-async def load_notification_kinds():
-    async with database.connect() as connection:
-        return list(await connection.scalars(select(Notification.kind)))

@@ -12,11 +12,11 @@ from tests.appointments.helpers import (
     create_assessment_request,
     fetch_appointment,
     fetch_free_times,
-    load_notification_kinds,
     post_action,
     post_booking,
 )
 from tests.requests.calls import fetch_detail, get_problem
+from tests.support.queries import list_notification_kinds
 
 JUST_IN_TIME = FIRST_SLOT_START - timedelta(hours=24, minutes=1)
 TOO_LATE = FIRST_SLOT_START - timedelta(hours=23, minutes=59)
@@ -47,7 +47,7 @@ async def test_cancel_returns_the_request_to_analysis(client, service_request, a
 async def test_own_cancellation_notifies_nobody(client, appointment):
     await post_action(client, appointment, "cancel")
 
-    assert await load_notification_kinds() == []
+    assert await list_notification_kinds() == []
 
 
 async def test_cancelled_slot_can_be_booked_again(client, service_request, slots, appointment):

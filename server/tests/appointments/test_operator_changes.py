@@ -6,12 +6,12 @@ from tests.appointments.helpers import (
     FIRST_SLOT_START,
     fetch_appointment,
     fetch_free_times,
-    load_notification_kinds,
     post_booking,
     post_operator_action,
     withdraw_slots,
 )
 from tests.requests.calls import fetch_detail, get_problem, post_move
+from tests.support.queries import list_notification_kinds
 
 ONE_HOUR_BEFORE = FIRST_SLOT_START - timedelta(hours=1)
 JUST_AFTER = FIRST_SLOT_START + timedelta(minutes=30)
@@ -32,7 +32,7 @@ async def test_user_sees_a_late_cancellation_and_its_reason(
 async def test_cancellation_notifies_the_user_once(operator_client, appointment):
     await post_operator_action(operator_client, appointment, "cancel")
 
-    assert await load_notification_kinds() == ["assessment_cancelled"]
+    assert await list_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_late_reschedule_moves_the_booking_and_notifies_the_user(
@@ -43,7 +43,7 @@ async def test_late_reschedule_moves_the_booking_and_notifies_the_user(
     await post_operator_action(operator_client, appointment, "reschedule", slotId=slots[1]["id"])
 
     assert (await fetch_appointment(client))["localTime"] == "09:00:00"
-    assert await load_notification_kinds() == ["assessment_rescheduled"]
+    assert await list_notification_kinds() == ["assessment_rescheduled"]
 
 
 async def test_withdrawal_cancels_the_booking_and_notifies_the_user(
@@ -53,7 +53,7 @@ async def test_withdrawal_cancels_the_booking_and_notifies_the_user(
 
     assert response.json() == {"withdrawnCount": 2, "cancelledCount": 1}
     assert (await fetch_appointment(client))["status"] == "cancelled"
-    assert await load_notification_kinds() == ["assessment_cancelled"]
+    assert await list_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_withdrawn_slot_stays_unavailable_after_its_booking_is_cancelled(
@@ -71,7 +71,7 @@ async def test_move_to_analysis_releases_a_future_booking(
 
     assert (await fetch_appointment(client))["status"] == "cancelled"
     assert await fetch_free_times(client, branch_id) == ["08:00:00", "09:00:00"]
-    assert await load_notification_kinds() == ["assessment_cancelled"]
+    assert await list_notification_kinds() == ["assessment_cancelled"]
 
 
 async def test_outcome_can_follow_a_move_to_analysis(

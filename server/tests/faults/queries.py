@@ -1,6 +1,6 @@
 from contextlib import asynccontextmanager
 
-from sqlalchemy import func, select, text
+from sqlalchemy import select, text
 
 from amparo.database import database
 
@@ -8,11 +8,6 @@ COUNT_LOCK_WAITERS = text(
     "SELECT count(*) FROM pg_stat_activity"
     " WHERE datname = current_database() AND wait_event = 'relation'"
 )
-
-
-async def count_rows(model):
-    async with database.connect() as connection:
-        return await connection.scalar(select(func.count()).select_from(model))
 
 
 async def load_ids(model):

@@ -7,10 +7,11 @@ from amparo.requests.models import RequestAttachment, ServiceRequest
 from amparo.uploads.models import Upload
 from tests.faults.calls import retry_call
 from tests.faults.processes import abandon_call
-from tests.faults.queries import block_writes, count_lock_waiters, count_rows, load_ids
+from tests.faults.queries import block_writes, count_lock_waiters, load_ids
 from tests.faults.waiting import wait_until
 from tests.requests.calls import PHOTO_FIELD, post_request
 from tests.support.factories import build_idempotency_headers, create_service_type
+from tests.support.queries import count_rows
 from tests.uploads.photos import download_image, post_photo, upload_photos
 
 
@@ -33,7 +34,7 @@ async def test_submission_killed_before_its_commit_is_stored_once(api_process, a
     request = (await retry_call(submit_request)).json()
 
     assert await load_ids(ServiceRequest) == [request["id"]]
-    assert len(request["photos"]) == 1
+    assert len(request["attachments"]) == 1
 
 
 async def test_submission_killed_after_its_commit_is_stored_once(

@@ -7,8 +7,8 @@ from amparo.clock import get_current_time
 from amparo.database import database
 from amparo.jobs.models import Job
 from amparo.settings import get_settings
-from tests.faults.queries import count_rows
 from tests.support.mail import Mailbox, run_smtp_server
+from tests.support.queries import count_rows
 
 
 class RefusingMailbox(Mailbox):

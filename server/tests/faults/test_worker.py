@@ -11,8 +11,8 @@ from amparo.database import database
 from amparo.jobs.models import Job
 from tests.faults.processes import ServerProcess
 from tests.faults.proxies import TcpProxy
-from tests.faults.queries import count_rows
 from tests.faults.waiting import wait_until
+from tests.support.queries import count_rows
 
 WORKER_ARGUMENTS = ["celery", "--app=amparo.worker", "worker", "--beat", "--pool=solo"]
 

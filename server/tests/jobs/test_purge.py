@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 from kombu import Connection
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from amparo.clock import get_current_time
 from amparo.database import database
@@ -15,12 +15,8 @@ from amparo.sessions.models import UserSession
 from amparo.settings import get_settings
 from amparo.uploads.models import Upload
 from tests.support.factories import save_row, sign_in_user
+from tests.support.queries import count_rows
 from tests.uploads.photos import upload_photos
-
-
-async def count_rows(table):
-    async with database.connect() as connection:
-        return await connection.scalar(select(func.count()).select_from(table))
 
 
 @pytest.fixture

@@ -3,12 +3,10 @@ import json
 from datetime import date, time
 from uuid import uuid4
 
-from sqlalchemy import select
-
 from amparo.appointments.models import Appointment, AssessmentSlot
 from amparo.branches.models import Branch
 from amparo.database import database
-from amparo.notifications.models import Notification, NotificationKind
+from amparo.notifications.models import NotificationKind
 from amparo.notifications.service import notify_person
 from amparo.requests.models import RequestStatus
 from tests.support.factories import create_request, save_row
@@ -31,11 +29,6 @@ async def commit_notification(user, **overrides):
         await add_notification(session, user, **overrides)
 
 
-async def list_notification_kinds():
-    async with database.connect() as connection:
-        return list(await connection.scalars(select(Notification.kind)))
-
-
 async def receive_message(socket):
     return json.loads(await asyncio.wait_for(socket.recv(), RECEIVE_TIMEOUT_SECONDS))
 
@@ -43,12 +36,6 @@ async def receive_message(socket):
 async def receive_close_code(socket):
     await asyncio.wait_for(socket.wait_closed(), RECEIVE_TIMEOUT_SECONDS)
     return socket.close_code
-
-
-async def create_requirement(user, due_date, **overrides):
-    return await create_request(
-        user, status=RequestStatus.PENDING_REQUIREMENT, requirement_due_date=due_date, **overrides
-    )
 
 
 async def create_slot(starts_at, **overrides):

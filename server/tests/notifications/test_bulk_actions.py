@@ -6,7 +6,8 @@ from amparo.database import database
 from amparo.requests.models import ContactPreference
 from amparo.requests.operator_schemas import DeadlineExtension
 from amparo.requests.operator_service import extend_deadlines
-from tests.notifications.helpers import create_requirement, list_notification_kinds
+from tests.support.factories import create_requirement
+from tests.support.queries import list_notification_kinds
 
 EXTENSION = DeadlineExtension(
     due_from=date(2127, 3, 1), new_due_date=date(2127, 3, 24), message="Prazo prorrogado."

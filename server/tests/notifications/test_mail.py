@@ -8,9 +8,9 @@ from amparo.jobs.models import Job
 from amparo.notifications.models import NotificationKind
 from amparo.requests.models import ContactPreference, RequestStatus
 from amparo.requests.operator_service import add_operator_message
-from tests.notifications.helpers import commit_notification, create_booking, create_requirement
+from tests.notifications.helpers import commit_notification, create_booking
 from tests.requests.calls import post_move
-from tests.support.factories import create_person, create_request
+from tests.support.factories import create_person, create_request, create_requirement
 
 
 async def collect_subjects(mailbox):

@@ -7,12 +7,9 @@ from amparo.database import database
 from amparo.notifications.tasks import send_due_reminders
 from amparo.requests.operator_schemas import DeadlineExtension
 from amparo.requests.operator_service import extend_deadlines
-from tests.notifications.helpers import (
-    create_booking,
-    create_requirement,
-    create_slot,
-    list_notification_kinds,
-)
+from tests.notifications.helpers import create_booking, create_slot
+from tests.support.factories import create_requirement
+from tests.support.queries import list_notification_kinds
 
 NOW = datetime(2027, 3, 10, 1, 0, tzinfo=UTC)  # 9 March, 22:00 in Brasília.
 

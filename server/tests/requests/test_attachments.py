@@ -63,7 +63,7 @@ async def test_retry_attaches_once(client, user):
 
     response = await post_attachments(client, request.id, headers, uploadIds=upload_ids)
 
-    assert (len(response.json()["photos"]), len(response.json()["events"])) == (1, 1)
+    assert (len(response.json()["attachments"]), len(response.json()["events"])) == (1, 1)
 
 
 async def test_closed_request_takes_no_documents(client, user):
@@ -99,7 +99,7 @@ async def test_replaced_photo_leaves_the_users_detail(client, requirement_with_f
         client, request_id, uploadIds=new_ids, replacedUploadIds=old_ids[:1]
     )
 
-    assert [photo["uploadId"] for photo in response.json()["photos"]] == old_ids[1:] + new_ids
+    assert [photo["uploadId"] for photo in response.json()["attachments"]] == old_ids[1:] + new_ids
 
 
 async def test_agency_keeps_a_replaced_photo(client, operator_client, requirement_with_five_photos):
@@ -109,7 +109,7 @@ async def test_agency_keeps_a_replaced_photo(client, operator_client, requiremen
         client, request_id, uploadIds=await upload_photos(client), replacedUploadIds=old_ids[:1]
     )
 
-    photos = (await operator_client.get(f"/operator/requests/{request_id}")).json()["photos"]
+    photos = (await operator_client.get(f"/operator/requests/{request_id}")).json()["attachments"]
     assert [photo["uploadId"] for photo in photos if photo["replacedAt"]] == old_ids[:1]
 
 
@@ -155,4 +155,4 @@ async def test_parallel_calls_stop_at_five_photos(client):
     )
 
     assert sorted(response.status_code for response in responses) == [201] * 2 + [409] * 6
-    assert len((await fetch_detail(client, request_id))["photos"]) == 5
+    assert len((await fetch_detail(client, request_id))["attachments"]) == 5

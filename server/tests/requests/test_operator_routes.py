@@ -11,6 +11,7 @@ from tests.requests.calls import (
 )
 from tests.support.factories import (
     create_request,
+    create_requirement,
     create_service_type,
     create_user,
     reload_row,
@@ -24,10 +25,6 @@ EXTENSION = {"dueFrom": "2027-01-05", "newDueDate": "2027-01-20"}
 @pytest.fixture(autouse=True)
 def freeze_time_on_january_6_in_brasilia(time_machine):
     time_machine.move_to("2027-01-07T01:30:00Z", tick=False)
-
-
-async def create_requirement(user, due_date):
-    return await create_request(user, status="pending_requirement", requirement_due_date=due_date)
 
 
 @pytest.mark.parametrize(

@@ -149,7 +149,7 @@ async def test_parallel_retries_create_one_request(client, photo_service):
 async def test_photos_keep_their_order_and_label(client):
     request_id, upload_ids = await submit_with_photos(client, 5)
 
-    photos = (await fetch_detail(client, request_id))["photos"]
+    photos = (await fetch_detail(client, request_id))["attachments"]
 
     assert [photo["uploadId"] for photo in photos] == upload_ids
     assert photos[0]["label"] == "Certidão"

@@ -13,7 +13,7 @@ from amparo.catalogue.models import ServiceCategory, ServiceType
 from amparo.clock import get_current_time
 from amparo.database import database
 from amparo.persons.models import InsuredPerson, Sex
-from amparo.requests.models import ServiceRequest
+from amparo.requests.models import RequestStatus, ServiceRequest
 from amparo.retirement.models import ContributionCategory, ContributionPeriod
 from amparo.sessions.service import open_session
 
@@ -101,3 +101,9 @@ async def create_request(user, service_type=None, **overrides):
         "service_type_id": service_type.id,
     }
     return await save_row(ServiceRequest(**values | overrides))
+
+
+async def create_requirement(user, due_date, **overrides):
+    return await create_request(
+        user, status=RequestStatus.PENDING_REQUIREMENT, requirement_due_date=due_date, **overrides
+    )

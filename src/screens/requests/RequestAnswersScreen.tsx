@@ -22,14 +22,14 @@ export function RequestAnswersScreen({ route }: RouteProps<'RequestAnswers'>) {
       onRefresh={query.refetch}
     >
       <QueryStateView query={query}>
-        {({ answers, contactPreference, photos, periodReview, appealedRequest }) => (
+        {({ answers, contactPreference, attachments, periodReview, appealedRequest }) => (
           <>
             <AnswersCard answers={answers} contactPreference={contactPreference} />
-            {Array.from(new Set(photos.map(({ label }) => label)), (label) => (
+            {Array.from(new Set(attachments.map(({ label }) => label)), (label) => (
               <SentPhotosCard
                 key={label ?? ''}
                 label={label ?? t('requests.answers.laterPhotos')}
-                photos={photos.filter((photo) => photo.label === label)}
+                photos={attachments.filter((photo) => photo.label === label)}
               />
             ))}
             {periodReview && <PeriodReviewCard review={periodReview} />}

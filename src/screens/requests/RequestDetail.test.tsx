@@ -22,7 +22,10 @@ function renderRequest(
 }
 
 function buildFullRequest(): RequestDetail {
-  return { ...buildPendingRequest(), photos: Array.from({ length: 5 }, () => buildPhoto('Laudo')) };
+  return {
+    ...buildPendingRequest(),
+    attachments: Array.from({ length: 5 }, () => buildPhoto('Laudo')),
+  };
 }
 
 describe('detail', () => {
@@ -70,7 +73,7 @@ describe('detail', () => {
   });
 
   it('loads a sent photo with the token, past the disk cache', async () => {
-    await renderRequest(buildRequest({ photos: [buildPhoto('Laudo')] }), 'RequestAnswers');
+    await renderRequest(buildRequest({ attachments: [buildPhoto('Laudo')] }), 'RequestAnswers');
 
     const photo = await screen.findByLabelText('Ampliar Laudo, foto 1');
 
@@ -98,15 +101,15 @@ describe('documents', () => {
 
   it('replaces the chosen photo', async () => {
     const request = buildFullRequest();
-    const replacedPhoto = request.photos[1];
+    const replacedPhoto = request.attachments[1];
     const { user } = await renderWithNewPhoto(request);
     await user.press(screen.getByLabelText('Substituir Laudo, foto 2'));
 
     await user.press(screen.getByText('Confirmar envio'));
 
     await screen.findByText('Estamos analisando seu pedido');
-    expect(request.photos).toHaveLength(5);
-    expect(request.photos).not.toContain(replacedPhoto);
+    expect(request.attachments).toHaveLength(5);
+    expect(request.attachments).not.toContain(replacedPhoto);
   });
 
   it('sends again after a refusal that names no field of the form', async () => {

@@ -61,7 +61,7 @@ function DocumentsCard({ request }: { request: RequestDetail }) {
         <ListRow
           icon="photo-library"
           title={t('requests.detail.answers')}
-          description={t('requests.detail.photoCount', { count: request.photos.length })}
+          description={t('requests.detail.photoCount', { count: request.attachments.length })}
           onPress={() => navigation.navigate('RequestAnswers', params)}
         />
         {acceptedCount > 0 && !request.requirement && (

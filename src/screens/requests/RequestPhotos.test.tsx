@@ -81,7 +81,7 @@ describe('photos', () => {
     await submitForm();
 
     await waitForResult();
-    expect(api.state.requests[0]?.photos).toHaveLength(1);
+    expect(api.state.requests[0]?.attachments).toHaveLength(1);
   });
 
   it('deletes the file of a removed photo', async () => {

@@ -1,6 +1,5 @@
 """The CPF or e-mail address by which a signed-out user names their account."""
 
-import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints, validate_email
@@ -9,16 +8,15 @@ from sqlalchemy import Select, select
 
 from amparo.accounts.models import User
 from amparo.persons.models import InsuredPerson
-from amparo.schemas import FieldErrorCode, parse_cpf
+from amparo.schemas import FieldErrorCode, parse_cpf, remove_invisible_marks
 
 
 def parse_identifier(text: str) -> str:
     """Return the 11 digits of a CPF, or an e-mail address as the users table stores it."""
     if "@" not in text:
         return parse_cpf(text)
-    visible_text = "".join(char for char in text if unicodedata.category(char) != "Cf")
     try:
-        _, email = validate_email(visible_text)
+        _, email = validate_email(remove_invisible_marks(text))
     except PydanticCustomError as error:
         raise PydanticCustomError(
             FieldErrorCode.INVALID_EMAIL.value, "Value is not a valid e-mail address"

@@ -62,16 +62,23 @@ async def insert_user(
 async def recover_user(
     session: AsyncSession, *, user: User, email: str, password_hash: str
 ) -> None:
-    enqueue_notice(session, user_id=user.id, recipient=user.email, template="account_recovered")
-    user.email = email
+    await replace_email(session, user=user, email=email, notice_template="account_recovered")
     user.verified_at = user.terms_accepted_at = get_current_time()
+    await replace_password(
+        session, user_id=user.id, password_hash=password_hash, except_session_id=None
+    )
+
+
+async def replace_email(
+    session: AsyncSession, *, user: User, email: str, notice_template: str
+) -> None:
+    """Set the address, and mail `notice_template` to the previous one."""
+    enqueue_notice(session, user_id=user.id, recipient=user.email, template=notice_template)
+    user.email = email
     try:
         await session.flush()
     except IntegrityError as error:
         raise EmailInUseError(EMAIL_IN_USE_DETAIL) from error
-    await replace_password(
-        session, user_id=user.id, password_hash=password_hash, except_session_id=None
-    )
 
 
 async def lock_own_account(session: AsyncSession, *, caller: Caller) -> None:

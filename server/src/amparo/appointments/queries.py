@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, func, select, true
+from sqlalchemy import Row, and_, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.accounts.models import User
@@ -27,6 +27,7 @@ from amparo.clock import get_current_time
 from amparo.database import Executor
 from amparo.pagination import decode_cursor, paginate_statement, split_page
 from amparo.persons.models import InsuredPerson
+from amparo.persons.service import DISPLAY_NAME
 from amparo.requests.models import ServiceRequest
 
 MAX_SLOT_COUNT = 1440  # One for each minute, so a single day is never truncated.
@@ -101,7 +102,7 @@ OWN_APPOINTMENTS = (
 APPOINTMENT_RECORDS = (
     APPOINTMENTS.add_columns(
         Appointment.person_id,
-        func.coalesce(InsuredPerson.social_name, InsuredPerson.full_name).label("person_name"),
+        DISPLAY_NAME.label("person_name"),
         User.phone,
     )
     .join(InsuredPerson, InsuredPerson.id == Appointment.person_id)

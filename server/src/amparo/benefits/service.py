@@ -8,7 +8,7 @@ from amparo.benefits.models import Benefit
 from amparo.benefits.schemas import BenefitInput, BenefitRecord
 from amparo.database import Executor
 from amparo.errors import FieldError, InvalidFieldsError
-from amparo.persons.models import InsuredPerson
+from amparo.persons.service import UNKNOWN_CPF_MESSAGE, load_person_ids
 from amparo.schemas import FieldErrorCode
 from amparo.upserts import upsert_rows
 
@@ -16,9 +16,6 @@ SELECT_BENEFITS = (
     select(Benefit.__table__)
     .where(Benefit.person_id == bindparam("person_id"))
     .order_by(Benefit.active.desc(), Benefit.start_date.desc(), Benefit.number)
-)
-SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
-    InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
 )
 SELECT_HOLDER_IDS = select(Benefit.number, Benefit.person_id).where(
     Benefit.number == any_(bindparam("numbers", type_=ARRAY(Text)))
@@ -47,16 +44,15 @@ async def resolve_person_ids(
     session: AsyncSession, rows: Sequence[BenefitInput]
 ) -> dict[str, UUID]:
     """Map each row's CPF to a person id, after checking that its number can be theirs."""
-    persons = await session.execute(SELECT_PERSON_IDS, {"cpfs": [row.cpf for row in rows]})
+    person_ids = await load_person_ids(session, cpfs=(row.cpf for row in rows))
     holders = await session.execute(SELECT_HOLDER_IDS, {"numbers": [row.number for row in rows]})
-    person_ids = {person.cpf: person.id for person in persons}
     holder_ids = {benefit.number: benefit.person_id for benefit in holders}
 
     errors = []
     for index, row in enumerate(rows):
         person_id = person_ids.get(row.cpf)
         if person_id is None:
-            errors.append(build_row_error(index, "cpf", "No insured person has this CPF"))
+            errors.append(build_row_error(index, "cpf", UNKNOWN_CPF_MESSAGE))
         elif holder_ids.setdefault(row.number, person_id) != person_id:
             errors.append(build_row_error(index, "number", "Another person holds this benefit"))
     if errors:

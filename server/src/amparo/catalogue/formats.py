@@ -13,7 +13,7 @@ from typing import NamedTuple
 
 from pydantic_core import PydanticCustomError
 
-from amparo.schemas import FieldErrorCode, parse_cpf, remove_separators
+from amparo.schemas import FieldErrorCode, parse_cpf, remove_invisible_marks, remove_separators
 
 MIN_YEAR = 1900
 ISO_DATE = re.compile(r"(?P<year>\d{4})-(?P<month>\d{2})-(?P<day>\d{2})")
@@ -34,11 +34,6 @@ class TextFormat(StrEnum):
     BANK_CODE = "bank_code"
     BANK_BRANCH = "bank_branch"
     BANK_ACCOUNT = "bank_account"
-
-
-def remove_invisible_marks(text: str) -> str:
-    """Drop the direction marks and zero-width characters that chat apps add to copied text."""
-    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 def normalize_line(text: str) -> str:

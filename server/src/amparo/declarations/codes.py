@@ -1,23 +1,19 @@
 """Verification codes. They are digits only, since letters are misheard on the telephone."""
 
-import secrets
-
 import segno
 
-from amparo.schemas import remove_separators
+from amparo.digit_codes import generate_digits, parse_digits
 
 CODE_LENGTH = 16
 VERIFICATION_PATH = "/verify"
 
 
 def generate_verification_code() -> str:
-    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+    return generate_digits(CODE_LENGTH)
 
 
 def parse_verification_code(text: str) -> str | None:
-    """Return the digits of a typed code, or None if `text` cannot be one."""
-    code = remove_separators(text)
-    return code if len(code) == CODE_LENGTH and code.isascii() and code.isdigit() else None
+    return parse_digits(text, length=CODE_LENGTH)
 
 
 def encode_qr_code(url: str) -> str:

@@ -8,7 +8,7 @@ router = APIRouter(tags=["health"])
 
 @router.api_route("/health", methods=["GET", "HEAD"], status_code=204, include_in_schema=False)
 async def check_health() -> None:
-    """The process is running. The app also uses this as its connectivity probe."""
+    """The process is running."""
 
 
 @router.get("/ready", status_code=204, include_in_schema=False)

@@ -16,7 +16,7 @@ REQUIREMENT_LEAD_TIME = timedelta(days=5)
 BATCH_SIZE = 5000
 
 
-async def remind_of_assessments(session: AsyncSession) -> None:
+async def send_assessment_reminders(session: AsyncSession) -> None:
     now = get_current_time()
     rows = await session.execute(
         select(Appointment, ServiceRequest.protocol)
@@ -41,7 +41,7 @@ async def remind_of_assessments(session: AsyncSession) -> None:
         )
 
 
-async def remind_of_requirements(session: AsyncSession) -> None:
+async def send_requirement_reminders(session: AsyncSession) -> None:
     today = get_brasilia_date()
     due_date = ServiceRequest.requirement_due_date
     requests = await session.scalars(

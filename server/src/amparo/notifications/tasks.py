@@ -9,7 +9,7 @@ from amparo.branches.models import Branch
 from amparo.jobs.service import JobHandler
 from amparo.mail.service import send_mail
 from amparo.notifications.models import Notification, NotificationKind
-from amparo.notifications.reminders import remind_of_assessments, remind_of_requirements
+from amparo.notifications.reminders import send_assessment_reminders, send_requirement_reminders
 from amparo.persons.models import InsuredPerson
 from amparo.requests.models import RequestStatus, ServiceRequest
 
@@ -65,8 +65,8 @@ async def send_notification_mail(session: AsyncSession, *, notification_id: str)
 
 
 async def send_due_reminders(session: AsyncSession) -> None:
-    await remind_of_assessments(session)
-    await remind_of_requirements(session)
+    await send_assessment_reminders(session)
+    await send_requirement_reminders(session)
 
 
 JOB_HANDLERS: dict[str, JobHandler] = {"send_notification_mail": send_notification_mail}

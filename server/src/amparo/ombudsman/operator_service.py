@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.clock import get_current_time
@@ -13,11 +12,12 @@ from amparo.ombudsman.schemas import OmbudsmanQueueEntry, OmbudsmanQueueFilters,
 from amparo.ombudsman.service import DETAILS, MessageNotFoundError
 from amparo.pagination import decode_cursor, paginate_statement, split_page
 from amparo.persons.models import InsuredPerson
+from amparo.persons.service import DISPLAY_NAME
 from amparo.requests.transitions import IllegalTransitionError
 
-QUEUE = DETAILS.add_columns(
-    func.coalesce(InsuredPerson.social_name, InsuredPerson.full_name).label("person_name")
-).join(InsuredPerson, InsuredPerson.id == OmbudsmanMessage.person_id)
+QUEUE = DETAILS.add_columns(DISPLAY_NAME.label("person_name")).join(
+    InsuredPerson, InsuredPerson.id == OmbudsmanMessage.person_id
+)
 
 
 async def load_queue_page(

@@ -1,7 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.accounts.models import User
@@ -13,6 +13,17 @@ from amparo.upserts import upsert_rows
 SELECT_PERSON_RECORD = select(
     InsuredPerson.__table__, exists().where(User.id == InsuredPerson.id).label("has_account")
 )
+DISPLAY_NAME = func.coalesce(InsuredPerson.social_name, InsuredPerson.full_name)
+SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
+    InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
+)
+UNKNOWN_CPF_MESSAGE = "No insured person has this CPF"
+
+
+async def load_person_ids(session: AsyncSession, *, cpfs: Iterable[str]) -> dict[str, UUID]:
+    """Return the person ids by CPF. An unknown CPF is left out."""
+    rows = await session.execute(SELECT_PERSON_IDS, {"cpfs": list(set(cpfs))})
+    return {person.cpf: person.id for person in rows}
 
 
 async def upsert_persons(session: AsyncSession, rows: Sequence[PersonInput]) -> int:

@@ -25,7 +25,7 @@ class IncompleteBankDetailsError(ApiError):
     code = "incomplete_bank_details"
 
 
-async def read_bank_account(session: AsyncSession, *, person_id: UUID) -> BankAccountRecord:
+async def load_bank_account(session: AsyncSession, *, person_id: UUID) -> BankAccountRecord:
     bank_account = await session.get(BankAccount, person_id, populate_existing=True)
     if bank_account is None:
         raise NotFoundError(f"Person {person_id} has no bank account")

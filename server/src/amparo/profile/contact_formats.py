@@ -5,6 +5,7 @@ import unicodedata
 
 from pydantic_core import PydanticCustomError
 
+from amparo.digit_codes import parse_digits
 from amparo.schemas import FieldErrorCode, remove_separators
 
 # An area code, then a mobile or a landline number.
@@ -26,7 +27,7 @@ def parse_phone(text: str) -> str:
 
 
 def parse_cep(text: str) -> str:
-    digits = remove_separators(text)
-    if not re.fullmatch(r"[0-9]{8}", digits):
+    digits = parse_digits(text, length=8)
+    if digits is None:
         raise PydanticCustomError(FieldErrorCode.INVALID.value, "CEP must have 8 digits")
     return digits

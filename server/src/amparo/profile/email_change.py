@@ -3,12 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.accounts.errors import EmailInUseError
 from amparo.accounts.models import User
-from amparo.accounts.service import EMAIL_IN_USE_DETAIL, enqueue_notice
+from amparo.accounts.service import replace_email
 from amparo.errors import ApiError
 from amparo.jobs.service import enqueue_job
 from amparo.mailed_codes import consume_code
@@ -34,10 +33,5 @@ async def confirm_change(session: AsyncSession, *, user_id: UUID, email: str, co
         return True  # A retry after a lost response.
     if not await consume_code(session, EmailChangeCode, user=user, recipient=email, code=code):
         return False
-    enqueue_notice(session, user_id=user.id, recipient=user.email, template="email_changed")
-    user.email = email
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        raise EmailInUseError(EMAIL_IN_USE_DETAIL) from error
+    await replace_email(session, user=user, email=email, notice_template="email_changed")
     return True

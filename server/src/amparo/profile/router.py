@@ -24,7 +24,7 @@ router = APIRouter(tags=["profile"])
 # Tagged "requests" too, because an approved request can change the bank account.
 @router.get("/profile", tags=["requests"])
 async def get_profile(caller: ReadingCaller, connection: ReadConnection) -> Profile:
-    return await service.read_profile(connection, user_id=caller.user_id)
+    return await service.load_profile(connection, user_id=caller.user_id)
 
 
 @router.patch("/profile")
@@ -32,7 +32,7 @@ async def update_profile(
     caller: CurrentCaller, session: Transaction, body: ProfileUpdate
 ) -> Profile:
     await service.update_contact(session, user_id=caller.user_id, changes=body)
-    return await service.read_profile(session, user_id=caller.user_id)
+    return await service.load_profile(session, user_id=caller.user_id)
 
 
 @router.post("/profile/email-change", status_code=204)
@@ -53,5 +53,5 @@ async def confirm_email_change(caller: CurrentCaller, body: EmailChangeConfirmat
         if await email_change.confirm_change(
             session, user_id=caller.user_id, email=body.email, code=body.code
         ):
-            return await service.read_profile(session, user_id=caller.user_id)
+            return await service.load_profile(session, user_id=caller.user_id)
     raise email_change.InvalidEmailCodeError("code is wrong, expired, used or out of attempts")

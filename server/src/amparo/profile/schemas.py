@@ -51,6 +51,7 @@ class Profile(ResponseModel):
     address: Address | None
     bank_account: MaskedBankAccount | None
     verified_at: datetime
+    created_at: datetime
 
 
 class AddressInput(RequestModel):

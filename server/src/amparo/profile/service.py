@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amparo.accounts.models import User
 from amparo.database import Executor
 from amparo.persons.models import InsuredPerson
+from amparo.persons.service import DISPLAY_NAME
 from amparo.profile.bank_accounts import ACCOUNT_SUFFIX_LENGTH
 from amparo.profile.models import BankAccount
 from amparo.profile.schemas import MaskedBankAccount, Profile, ProfileUpdate
@@ -13,11 +14,12 @@ from amparo.profile.schemas import MaskedBankAccount, Profile, ProfileUpdate
 SELECT_PROFILE = (
     select(
         InsuredPerson.__table__,
-        func.coalesce(InsuredPerson.social_name, InsuredPerson.full_name).label("display_name"),
+        DISPLAY_NAME.label("display_name"),
         User.email,
         User.phone,
         User.address,
         User.verified_at,
+        User.created_at,
         BankAccount.bank_code,
         BankAccount.account_kind,
         func.right(BankAccount.account, ACCOUNT_SUFFIX_LENGTH).label("account_suffix"),
@@ -28,7 +30,7 @@ SELECT_PROFILE = (
 )
 
 
-async def read_profile(executor: Executor, *, user_id: UUID) -> Profile:
+async def load_profile(executor: Executor, *, user_id: UUID) -> Profile:
     row = (await executor.execute(SELECT_PROFILE, {"user_id": user_id})).one()
     bank_account = MaskedBankAccount.model_validate(row) if row.bank_code else None
     return Profile.model_validate(row._asdict() | {"bank_account": bank_account})

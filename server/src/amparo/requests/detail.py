@@ -104,7 +104,7 @@ async def load_request_detail(
         request._asdict()
         | {
             "events": events.mappings().all(),
-            "photos": photos.mappings().all(),
+            "attachments": photos.mappings().all(),
             "answers": answers,
             "requirement": None,
             "denial": None,

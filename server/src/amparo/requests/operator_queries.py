@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.accounts.models import User
@@ -10,6 +10,7 @@ from amparo.catalogue.models import ServiceType
 from amparo.errors import NotFoundError
 from amparo.pagination import decode_cursor, paginate_statement, split_page
 from amparo.persons.models import InsuredPerson
+from amparo.persons.service import DISPLAY_NAME
 from amparo.requests.detail import load_request_detail
 from amparo.requests.models import RequestAttachment, ServiceRequest
 from amparo.requests.operator_schemas import (
@@ -25,7 +26,7 @@ QUEUE = (
     SUMMARIES.add_columns(
         ServiceRequest.contact_preference,
         ServiceRequest.person_id,
-        func.coalesce(InsuredPerson.social_name, InsuredPerson.full_name).label("person_name"),
+        DISPLAY_NAME.label("person_name"),
         User.phone,
     )
     .join(InsuredPerson, InsuredPerson.id == ServiceRequest.person_id)

@@ -2,7 +2,6 @@ from collections import Counter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.errors import ApiError
@@ -12,7 +11,7 @@ from amparo.requests.schemas import (
     PeriodReviewView,
     ReviewedPeriodView,
 )
-from amparo.retirement.models import ContributionPeriod
+from amparo.retirement.periods import load_periods
 
 
 class PeriodReviewOutdatedError(ApiError):
@@ -24,12 +23,7 @@ async def build_review_snapshot(
     session: AsyncSession, *, person_id: UUID, review: PeriodReviewSubmission
 ) -> dict[str, Any]:
     """Return the review with each period's employer and dates, which imports may change later."""
-    statement = (
-        select(ContributionPeriod)
-        .where(ContributionPeriod.person_id == person_id)
-        .order_by(ContributionPeriod.start_date, ContributionPeriod.id)
-    )
-    periods = (await session.scalars(statement)).all()
+    periods = await load_periods(session, person_id=person_id)
     reviewed_ids = Counter(verdict.period_id for verdict in review.periods)
     if reviewed_ids != Counter(period.id for period in periods):
         raise PeriodReviewOutdatedError("periodReview must name each of the caller's periods once")

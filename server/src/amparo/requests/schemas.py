@@ -2,7 +2,12 @@ from datetime import date, datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, ValidationInfo, field_validator, model_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 from pydantic_core import PydanticCustomError
 
 from amparo.accounts.passwords import Password
@@ -11,7 +16,15 @@ from amparo.catalogue.formats import TextFormat
 from amparo.catalogue.models import ServiceCategory
 from amparo.pagination import Page
 from amparo.requests.models import ContactPreference, EventAuthor, EventKind, RequestStatus
-from amparo.schemas import FieldErrorCode, PastDate, RequestModel, ResponseModel, ShortText, Text
+from amparo.schemas import (
+    FieldErrorCode,
+    PastDate,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+    Text,
+    reject_end_before_start,
+)
 
 MAX_PERIOD_COUNT = 1000
 
@@ -39,16 +52,7 @@ class PeriodVerdict(RequestModel):
 class MissingPeriodReport(RequestModel):
     employer_name: ShortText
     start_date: PastDate
-    end_date: PastDate | None = None
-
-    @field_validator("end_date")
-    @classmethod
-    def reject_end_before_start(cls, end_date: date | None, info: ValidationInfo) -> date | None:
-        if end_date and end_date < info.data.get("start_date", date.min):
-            raise PydanticCustomError(
-                FieldErrorCode.END_BEFORE_START.value, "endDate must not be before startDate"
-            )
-        return end_date
+    end_date: Annotated[PastDate, AfterValidator(reject_end_before_start)] | None = None
 
 
 class PeriodReviewSubmission(RequestModel):
@@ -162,6 +166,6 @@ class RequestDetail(RequestSummary):
     denial: DenialView | None
     events: list[RequestEventView] = Field(description="Oldest first")
     answers: list[AnswerView]
-    photos: list[RequestPhotoView]
+    attachments: list[RequestPhotoView]
     period_review: PeriodReviewView | None
     appealed_request: RequestSummary | None

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amparo.database import Executor
 from amparo.errors import FieldError, InvalidFieldsError, NotFoundError
-from amparo.persons.models import InsuredPerson
+from amparo.persons.service import UNKNOWN_CPF_MESSAGE, load_person_ids
 from amparo.retirement.models import ContributionPeriod
 from amparo.retirement.schemas import PeriodInput
 from amparo.schemas import FieldErrorCode
@@ -17,9 +17,6 @@ SELECT_PERIODS = (
     select(ContributionPeriod.__table__)
     .where(ContributionPeriod.person_id == bindparam("person_id"))
     .order_by(ContributionPeriod.start_date, ContributionPeriod.id)
-)
-SELECT_PERSON_IDS = select(InsuredPerson.cpf, InsuredPerson.id).where(
-    InsuredPerson.cpf == any_(bindparam("cpfs", type_=ARRAY(Text)))
 )
 
 
@@ -35,7 +32,7 @@ async def upsert_periods(session: AsyncSession, rows: Sequence[PeriodInput]) -> 
     """
     if not rows:
         return 0
-    person_ids = await _load_person_ids(session, rows)
+    person_ids = await _resolve_person_ids(session, rows)
     values = [row.model_dump(exclude={"cpf"}) | {"person_id": person_ids[row.cpf]} for row in rows]
     return await upsert_rows(session, ContributionPeriod, values, key=["source_id"])
 
@@ -57,14 +54,15 @@ async def delete_period(session: AsyncSession, *, source_id: str) -> None:
         raise NotFoundError("No contribution period has this sourceId")
 
 
-async def _load_person_ids(session: AsyncSession, rows: Sequence[PeriodInput]) -> dict[str, UUID]:
-    result = await session.execute(SELECT_PERSON_IDS, {"cpfs": list({row.cpf for row in rows})})
-    person_ids = {person.cpf: person.id for person in result}
+async def _resolve_person_ids(
+    session: AsyncSession, rows: Sequence[PeriodInput]
+) -> dict[str, UUID]:
+    person_ids = await load_person_ids(session, cpfs=(row.cpf for row in rows))
     errors = [
         FieldError(
             field=f"periods.{index}.cpf",
             code=FieldErrorCode.INVALID,
-            message="No insured person has this CPF",
+            message=UNKNOWN_CPF_MESSAGE,
         )
         for index, row in enumerate(rows)
         if row.cpf not in person_ids

@@ -2,8 +2,12 @@ from datetime import date
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, ValidationInfo, field_validator, model_validator
-from pydantic_core import PydanticCustomError
+from pydantic import (
+    AfterValidator,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 
 from amparo.catalogue.fields import Code
 from amparo.persons.models import Sex
@@ -11,12 +15,12 @@ from amparo.retirement.models import ContributionCategory
 from amparo.schemas import (
     CalendarDate,
     Cpf,
-    FieldErrorCode,
     Money,
     PastDate,
     RequestModel,
     ResponseModel,
     ShortText,
+    reject_end_before_start,
 )
 
 MAX_BATCH_SIZE = 1000
@@ -51,19 +55,10 @@ class PeriodInput(RequestModel):
     cpf: Cpf
     employer_name: ShortText
     start_date: PastDate
-    end_date: CalendarDate | None = None
+    end_date: Annotated[CalendarDate, AfterValidator(reject_end_before_start)] | None = None
     category: ContributionCategory
     monthly_base: Annotated[Money, Field(ge=0)]
     indicator: Indicator | None = None
-
-    @field_validator("end_date")
-    @classmethod
-    def reject_end_before_start(cls, end_date: date | None, info: ValidationInfo) -> date | None:
-        if end_date and end_date < info.data.get("start_date", date.min):
-            raise PydanticCustomError(
-                FieldErrorCode.END_BEFORE_START.value, "endDate must not be before startDate"
-            )
-        return end_date
 
 
 class PeriodBatch(RequestModel):

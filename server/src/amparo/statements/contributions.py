@@ -2,23 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from amparo.database import Executor
-from amparo.retirement.models import ContributionPeriod
+from amparo.retirement.periods import load_periods
 from amparo.statements.models import StatementType
 from amparo.statements.schemas import ContributionMeta, Statement, StatementEntry
-
-SELECT_PERIODS = (
-    select(ContributionPeriod.__table__)
-    .where(ContributionPeriod.person_id == bindparam("person_id"))
-    .order_by(ContributionPeriod.start_date.desc(), ContributionPeriod.id)
-)
 
 
 async def load_contribution_statement(executor: Executor, *, person_id: UUID) -> Statement:
     """Return the whole record, one entry a period. It has no range and belongs to no benefit."""
-    periods = await executor.execute(SELECT_PERIODS, {"person_id": person_id})
+    periods = await load_periods(executor, person_id=person_id)
     entries = [
         StatementEntry(
             id=period.id,
@@ -35,6 +27,6 @@ async def load_contribution_statement(executor: Executor, *, person_id: UUID) ->
                 indicator=period.indicator,
             ),
         )
-        for period in periods
+        for period in reversed(periods)
     ]
     return Statement(range=None, available_range=None, entries=entries)

@@ -51,7 +51,7 @@ export function ReplacementField({ form: { control }, request }: ReplacementFiel
         <AppText>{t('requests.documents.replaceMessage', { count })}</AppText>
         <FieldFrame error={error?.message}>
           <PhotoGrid>
-            {request.photos.map(({ uploadId, label }, index) => (
+            {request.attachments.map(({ uploadId, label }, index) => (
               <ReplaceablePhoto
                 key={uploadId}
                 uploadId={uploadId}

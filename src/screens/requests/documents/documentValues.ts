@@ -25,7 +25,7 @@ export function countReplacements({ status, photos }: RequestDetail, newPhotoCou
 
 /** Tells whether `request` has the photos of `submission`, and its note as the latest one. */
 export function containsDocuments(request: RequestDetail, submission: DocumentSubmission): boolean {
-  const storedIds = request.photos.map(({ uploadId }) => uploadId);
+  const storedIds = request.attachments.map(({ uploadId }) => uploadId);
   const storedNote = request.events.filter(({ kind }) => kind === 'documents_sent').at(-1)?.message;
   return (
     submission.uploadIds.every((uploadId) => storedIds.includes(uploadId)) &&

@@ -14,7 +14,7 @@ const REQUEST = buildRequest({
   answers: [
     { key: 'city', label: 'Cidade', format: 'plain', value: 'Ouro Preto', choiceLabel: null },
   ],
-  photos: [buildPhoto('Certidão', 'upload-1')],
+  attachments: [buildPhoto('Certidão', 'upload-1')],
   contactPreference: 'app',
   periodReview: {
     periods: [{ ...PERIOD, employerName: 'Padaria', startDate: '2001-03-01', endDate: null }],

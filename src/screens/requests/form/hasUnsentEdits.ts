@@ -37,7 +37,7 @@ export function hasUnsentEdits(submission: RequestSubmission, request: RequestDe
   ];
   const storedValues = [
     ...request.answers.map(({ key, value }) => `${key} ${value}`),
-    ...request.photos.map(({ uploadId }) => uploadId),
+    ...request.attachments.map(({ uploadId }) => uploadId),
     ...listReviewValues(request.periodReview),
     request.contactPreference,
     request.appealedRequest?.id,
