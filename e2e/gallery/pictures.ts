@@ -54,6 +54,8 @@ export async function savePictures(page: Page, name: string): Promise<void> {
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
   };
 
+  // A phone has no pointer, whose hover would tint the control that was last pressed.
+  await page.mouse.move(0, 0);
   await page.emulateMedia({ colorScheme: 'dark' });
   await savePicture('dark');
   await page.emulateMedia({ colorScheme: 'light' });

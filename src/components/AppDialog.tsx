@@ -40,6 +40,8 @@ export function AppDialog({ icon, emblem, title, message, onDismiss, children }:
             role="dialog"
             aria-label={title}
             keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scroller}
             contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
           >
             {icon && !isCompact && <Illustration icon={icon} emblem={emblem} />}
@@ -85,6 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   compactDialog: { marginHorizontal: spacing.md },
+  scroller: { borderRadius: radius.dialog },
   content: { gap: spacing.md, padding: spacing.xl },
   compactContent: { paddingHorizontal: spacing.lg },
 }));

@@ -53,6 +53,7 @@ export function FilterChips<Value extends string>({
             <AppText
               variant={isSelected ? 'bodyBold' : 'body'}
               color={isSelected ? 'onPrimary' : 'text'}
+              isSizeCapped
             >
               {option.label}
             </AppText>

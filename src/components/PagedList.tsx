@@ -3,8 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import type { QueryState } from '../services/api/queryState';
 import { CardList } from './CardList';
+import { SizeCapContext } from './fontScaling';
 import { QueryStateView } from './QueryStateView';
 import { SkeletonCards } from './Skeleton';
+import { StaleDataNotice } from './StaleDataNotice';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
@@ -41,19 +43,18 @@ export function PagedList<Item extends { id: string }>({
   };
 
   return (
-    <QueryStateView query={query}>
-      {() => (
-        <CardList
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => renderItem(item)}
-          onRefresh={query.refetch}
-          onEndReached={loadNextPage}
-          ListFooterComponent={
-            query.isFetchingNextPage ? <SkeletonCards cardCount={1} /> : <View />
-          }
-        />
-      )}
-    </QueryStateView>
+    <>
+      <SizeCapContext value>
+        <StaleDataNotice query={query} />
+      </SizeCapContext>
+      <CardList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        onRefresh={query.refetch}
+        onEndReached={loadNextPage}
+        ListFooterComponent={query.isFetchingNextPage ? <SkeletonCards cardCount={1} /> : <View />}
+      />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { showToast } from './ToastHost';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface ProtocolProps {
   protocol: string;
@@ -18,6 +19,7 @@ interface ProtocolProps {
 export function Protocol({ protocol, variant }: ProtocolProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const isPanel = variant === 'panel';
   const color = isPanel ? 'primary' : 'onHeaderSecondary';
   const number = formatProtocol(protocol);
@@ -39,7 +41,7 @@ export function Protocol({ protocol, variant }: ProtocolProps) {
         isSizeCapped
         style={styles.number}
       >
-        {isPanel ? number : t('common.protocol.label', { number })}
+        {isPanel || isCompact ? number : t('common.protocol.label', { number })}
       </AppText>
       <Icon name="content-copy" size={isPanel ? size.icon : size.smallIcon} color={color} />
     </Touchable>

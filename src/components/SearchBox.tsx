@@ -6,6 +6,7 @@ import { useRecordActivity } from './ActivityContext';
 import { IconButton } from './Button';
 import { getFontScalingProps } from './fontScaling';
 import { InputFrame, useInputStyle } from './form/InputFrame';
+import { useIsCompact } from './useIsCompact';
 
 interface SearchBoxProps {
   label: string;
@@ -19,6 +20,7 @@ export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const recordActivity = useRecordActivity();
+  const isCompact = useIsCompact();
   return (
     <InputFrame
       icon="search"
@@ -31,7 +33,7 @@ export function SearchBox({ label, placeholder, value, onChange }: SearchBoxProp
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isCompact ? label : placeholder}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={(text) => {

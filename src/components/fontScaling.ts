@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-/** True inside a header or a footer. Their text does not scroll away, so it grows less. */
+/** True where text does not scroll away, as in a header or a footer. Such text grows less. */
 export const SizeCapContext = createContext(false);
 
 /** Props for a Text or a TextInput. The gallery finds capped text by its `testID`. */

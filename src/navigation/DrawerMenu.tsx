@@ -1,4 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,12 +28,14 @@ const MENU_ITEMS = [
   { name: 'help', icon: 'help', routeName: 'Help' },
 ] as const;
 
-export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
+export function DrawerMenu({ navigation, state }: DrawerContentComponentProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const { data: profile } = useGetProfileQuery();
+  const [tabsRoute] = state.routes;
+  const tabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
 
   const openRoute = (routeName: string) => {
     navigation.closeDrawer();
@@ -54,10 +57,10 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
           <>
             <Avatar name={profile.displayName} />
             <Column gap="none" style={styles.identity}>
-              <AppText variant="section" color="onHeader">
+              <AppText variant="section" color="onHeader" isSizeCapped>
                 {profile.displayName}
               </AppText>
-              <AppText color="onHeaderSecondary">
+              <AppText color="onHeaderSecondary" isSizeCapped>
                 {t('common.navigation.cpf', { cpf: redactCpf(profile.cpf) })}
               </AppText>
             </Column>
@@ -70,10 +73,10 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
             key={name}
             focusable={isOpen}
             onPress={() => openRoute(routeName)}
-            style={[styles.item, name === 'home' && styles.currentItem]}
+            style={[styles.item, routeName === tabName && styles.currentItem]}
           >
             <Icon name={icon} />
-            <AppText variant={name === 'home' ? 'bodyBold' : 'body'} style={styles.itemLabel}>
+            <AppText variant={routeName === tabName ? 'bodyBold' : 'body'} style={styles.itemLabel}>
               {t(`common.navigation.${name}`)}
             </AppText>
           </Touchable>
@@ -104,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
   currentItem: { backgroundColor: colors.tint },

@@ -66,6 +66,7 @@ export function SubmitButton<Values extends FieldValues>({
           message={t('common.failure.submitMessage')}
         />
       )}
+      {needsRetry && <HelpLineButton />}
       {offlineMessage && <Notice tone="warning" icon="wifi-off" title={offlineMessage} />}
       <Button
         {...buttonProps}
@@ -73,7 +74,6 @@ export function SubmitButton<Values extends FieldValues>({
         isBusy={mutation.isLoading}
         isDisabled={!isOnline || buttonProps.isDisabled}
       />
-      {needsRetry && <HelpLineButton />}
     </Column>
   );
 }

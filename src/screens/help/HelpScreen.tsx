@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/layout';
 import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useIsCompact } from '../../components/useIsCompact';
 import { matchesSearch } from '../../domain/text';
 import { useConfig } from '../../platform/environment';
 import { createStyles } from '../../theme';
@@ -28,13 +29,14 @@ export function HelpScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const number = useConfig().helpLineNumber;
-  const [query, setQuery] = useState('');
+  const isCompact = useIsCompact();
+  const [searchText, setSearchText] = useState('');
   const version = Constants.expoConfig?.version;
 
   const matchingTopics = TOPICS.map((topic) => ({
     ...topic,
     entries: t(`help.topics.${topic.name}.entries`, { returnObjects: true, number }).filter(
-      ({ question, answer }) => matchesSearch(query, [question, answer]),
+      ({ question, answer }) => matchesSearch(searchText, [question, answer]),
     ),
   })).filter(({ entries }) => entries.length > 0);
 
@@ -45,8 +47,8 @@ export function HelpScreen() {
         <SearchBox
           label={t('help.search.label')}
           placeholder={t('help.search.placeholder')}
-          value={query}
-          onChange={setQuery}
+          value={searchText}
+          onChange={setSearchText}
         />
       }
       footer={<HelpLineButton variant="filled" />}
@@ -55,7 +57,7 @@ export function HelpScreen() {
         {matchingTopics.map(({ name, icon, entries }) => (
           <Column key={name} gap="sm">
             <Row>
-              <IconTile name={icon} />
+              {!isCompact && <IconTile name={icon} />}
               <Heading style={styles.topicTitle}>{t(`help.topics.${name}.title`)}</Heading>
             </Row>
             {entries.map((entry) => (
