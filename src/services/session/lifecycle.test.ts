@@ -1,75 +1,24 @@
-/** Sessions and the offline cache, on the real store without the screens. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
-import { setupServer } from 'msw/node';
 
-import { createFakeAdapters } from '../../../dev/fakes';
-import { createMemoryApi } from '../../../dev/memoryApi';
 import { SEEDED_SESSION } from '../../../dev/memoryApi/seededUser';
-import { buildUrl, MEMORY_API_URL } from '../../../dev/memoryApi/support';
+import { buildUrl } from '../../../dev/memoryApi/support';
 import { connectivityChanged } from '../../store/connectivitySlice';
-import { type AppStore, createStore } from '../../store/createStore';
-import { draftSaved } from '../../store/draftsSlice';
 import { sessionEnded } from '../../store/sessionSlice';
+import {
+  DRAFT,
+  fetchProfile,
+  selectProfile,
+  server,
+  signIn,
+  waitForWrites,
+} from '../../test/signedInStore';
 import { api } from '../api/generated';
-import { prefetchOfflineData } from '../storage/prefetch';
 import { unlockWithBiometrics } from './biometricUnlock';
-import { saveDeviceSecret } from './deviceCredential';
-import { restoreSession, signOut, startSession } from './lifecycle';
+import { signOut, startSession } from './lifecycle';
 
-const MINUTE_MS = 60_000;
 const OTHER_SESSION = { token: 'other-token', userId: 'other-user' };
-const DRAFT = { values: { text: 'Dor na coluna' }, idempotencyKey: 'key-1', savedAt: 1 };
-const server = setupServer();
-
-beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
-afterAll(() => server.close());
-beforeEach(() => {
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-  return AsyncStorage.clear();
-});
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-});
-
-function fetchProfile(store: AppStore, options = { subscribe: false, forceRefetch: true }) {
-  return store.dispatch(api.endpoints.getProfile.initiate(undefined, options));
-}
-
-function selectProfile(store: AppStore) {
-  return api.endpoints.getProfile.select()(store.getState());
-}
-
-function waitForWrites(store: AppStore) {
-  return store.dispatch((_dispatch, _getState, { storage }) => storage.waitForWrites());
-}
-
-/** Helena is signed in, with her profile cached, a draft, and biometric unlock. */
-async function signIn() {
-  const memoryApi = createMemoryApi();
-  const adapters = createFakeAdapters();
-  const environment = { adapters, config: { apiUrl: MEMORY_API_URL, helpLineNumber: '135' } };
-  server.resetHandlers(...memoryApi.handlers);
-  const store = createStore(environment);
-  await store.dispatch(startSession(SEEDED_SESSION));
-  await fetchProfile(store);
-  store.dispatch(draftSaved({ key: 'form', draft: DRAFT }));
-  memoryApi.state.deviceSecret = 'device-secret';
-  await store.dispatch(saveDeviceSecret('device-secret'));
-  await waitForWrites(store);
-
-  const restartApp = async (elapsedMinutes = 0) => {
-    await waitForWrites(store);
-    jest.setSystemTime(Date.now() + elapsedMinutes * MINUTE_MS);
-    const newStore = createStore(environment);
-    await newStore.dispatch(restoreSession());
-    await waitForWrites(newStore);
-    return newStore;
-  };
-  return { memoryApi, adapters, store, restartApp };
-}
 
 async function unlockOffline() {
   const context = await signIn();
@@ -122,61 +71,22 @@ describe('a cold start', () => {
     ]);
   });
 
+  it('keeps the drafts when the owner cannot be read', async () => {
+    const { restartApp } = await signIn();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    const store = await restartApp();
+
+    await store.dispatch(startSession(SEEDED_SESSION));
+
+    expect(store.getState().drafts).toEqual({ form: DRAFT });
+  });
+
   it('restores the drafts with their idempotency keys', async () => {
     const { restartApp } = await signIn();
 
     const store = await restartApp();
 
     expect(store.getState().drafts).toEqual({ form: DRAFT });
-  });
-});
-
-describe('the cache', () => {
-  it('keeps the data and the time of an entry whose last refetch failed', async () => {
-    const { memoryApi, store, restartApp } = await signIn();
-    const { data, fulfilledTimeStamp } = selectProfile(store);
-    memoryApi.setFault({ status: 500 });
-    await fetchProfile(store);
-
-    const newStore = await restartApp(5);
-
-    expect(selectProfile(newStore)).toMatchObject({ data, fulfilledTimeStamp, isSuccess: true });
-  });
-
-  it.each([
-    ['a resume', api.internalActions.onFocus()],
-    ['a reconnection', api.internalActions.onOnline()],
-    ['an invalidation', api.util.invalidateTags(['profile'])],
-  ])('keeps an entry that no screen shows through %s', async (_, action) => {
-    const { store } = await signIn();
-    const subscription = fetchProfile(store, { subscribe: true, forceRefetch: true });
-    await subscription;
-    subscription.unsubscribe();
-
-    store.dispatch(action);
-
-    expect(selectProfile(store).data?.cpf).toBe('11144477735');
-  });
-
-  it('refetches an invalidated entry when a screen next asks for it', async () => {
-    const { memoryApi, store } = await signIn();
-    memoryApi.state.profile.email = 'nova@example.com';
-    store.dispatch(api.util.invalidateTags(['profile']));
-
-    void store.dispatch(api.endpoints.getProfile.initiate());
-
-    await waitFor(() => expect(selectProfile(store).data?.email).toBe('nova@example.com'));
-  });
-
-  it('prefetches the detail of each listed request', async () => {
-    const { store } = await signIn();
-
-    await store.dispatch(prefetchOfflineData(new AbortController().signal));
-
-    const requests = await store.dispatch(api.endpoints.listRequests.initiate({})).unwrap();
-    const cachedIds = api.util.selectCachedArgsForQuery(store.getState(), 'getRequest');
-    expect(cachedIds).not.toHaveLength(0);
-    expect(cachedIds).toEqual(requests.items.map(({ id }) => ({ requestId: id })));
   });
 });
 

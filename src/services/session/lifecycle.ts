@@ -37,7 +37,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     const owner = await readOwner();
     if (!owner) {
       // The iOS keychain outlives an uninstall, so it may hold an earlier install's secrets.
-      void storage.deleteOwnerData();
+      void storage.deleteSharedData();
       dispatch(sessionEnded(null));
       return;
     }

@@ -20,7 +20,8 @@ function exchangeForToken(session: SessionState): AppThunk<Promise<void>> {
       void storage.saveSession(result.data);
       dispatch(sessionStarted(result.data));
     } else if (!result || isCredentialRevoked(result.error)) {
-      void dispatch(deleteDeviceSecret());
+      // Without a result the secret may only be unreadable for now, so it is kept.
+      if (result) void dispatch(deleteDeviceSecret());
       dispatch(sessionEnded('expired'));
     }
   };

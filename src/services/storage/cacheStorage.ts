@@ -27,15 +27,16 @@ async function listCacheNames(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith(CACHE_PREFIX));
 }
 
+/** Deletes the items that are unreadable or of another version, since the server has their data. */
 async function readItems(store: EncryptedStore): Promise<CacheItem[]> {
   const items = await Promise.all(
     (await listCacheNames()).map(async (name) => {
-      if (!name.startsWith(CURRENT_CACHE_PREFIX)) {
-        await AsyncStorage.removeItem(name);
-        return [];
-      }
-      const item = await store.readItem<CacheEntry>(name);
-      return item ? [{ name, entry: item.value, size: item.size }] : [];
+      const item = name.startsWith(CURRENT_CACHE_PREFIX)
+        ? await store.readItem<CacheEntry>(name).catch(() => undefined)
+        : undefined;
+      if (item) return [{ name, entry: item.value, size: item.size }];
+      await AsyncStorage.removeItem(name);
+      return [];
     }),
   );
   return items.flat();

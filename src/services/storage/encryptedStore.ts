@@ -8,7 +8,7 @@ const MAX_ITEM_SIZE = 1_500_000;
 
 /** JSON values in AsyncStorage, under one user's key. */
 export interface EncryptedStore {
-  /** Deletes an item that cannot be decrypted, and resolves as if it were absent. */
+  /** Resolves to undefined for an absent or undecryptable item. Rejects when the read fails. */
   readItem<Value>(name: string): Promise<{ value: Value; size: number } | undefined>;
   /** Resolves to the stored size, which is 0 when `value` is too large to store. */
   writeItem(name: string, value: unknown): Promise<number>;
@@ -16,7 +16,8 @@ export interface EncryptedStore {
 
 async function loadOrCreateKey({ cipher, secureStore }: Adapters, userId: string): Promise<string> {
   const keyName = getSecureEncryptionKeyName(userId);
-  const storedKey = await secureStore.getItem(keyName).catch(() => null);
+  // A failed read must reject: a new key would make the stored drafts unreadable for good.
+  const storedKey = await secureStore.getItem(keyName);
   if (storedKey) return storedKey;
 
   const key = await cipher.generateKey();
@@ -31,13 +32,12 @@ export async function openEncryptedStore(
   const key = await loadOrCreateKey(adapters, userId);
   return {
     readItem: async (name) => {
+      const ciphertext = await AsyncStorage.getItem(name);
+      if (ciphertext === null) return undefined;
       try {
-        const ciphertext = await AsyncStorage.getItem(name);
-        if (ciphertext === null) return undefined;
         const value = JSON.parse(await adapters.cipher.decrypt(ciphertext, key));
         return { value, size: ciphertext.length };
       } catch {
-        await AsyncStorage.removeItem(name);
         return undefined;
       }
     },

@@ -123,6 +123,33 @@ it('starts empty when the key is lost', async () => {
   expect(await reopenStorage()).toEqual({ cacheEntries: [], drafts: {} });
 });
 
+it('keeps the drafts through a failed read of the key', async () => {
+  const { adapters, storage, reopenStorage } = await openStorage();
+  await storage.saveDrafts('helena', DRAFTS);
+  jest
+    .spyOn(adapters.secureStore, 'getItem')
+    .mockRejectedValueOnce(new Error('Keychain is locked'));
+
+  await storage.openUser('helena');
+  await storage.saveDrafts('helena', {});
+
+  expect((await reopenStorage())?.drafts).toEqual(DRAFTS);
+});
+
+it('keeps the drafts through a failed read of their item', async () => {
+  const { storage, reopenStorage } = await openStorage();
+  await storage.saveDrafts('helena', DRAFTS);
+  jest
+    .mocked(AsyncStorage.getItem)
+    .mockResolvedValueOnce(await AsyncStorage.getItem('owner'))
+    .mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+
+  await storage.openUser('helena');
+  await storage.saveDrafts('helena', {});
+
+  expect((await reopenStorage())?.drafts).toEqual(DRAFTS);
+});
+
 it('deletes the entries of another format version', async () => {
   const { storage, reopenStorage } = await openStorage();
   await storage.saveCache('helena', [buildEntry('profile')]);

@@ -62,7 +62,7 @@ export function createUserStorage(adapters: Adapters) {
   }
 
   return {
-    /** Makes `userId` the phone's owner, and reads their data. */
+    /** Makes `userId` the owner and reads their data. After a failure, no write replaces that data. */
     openUser: (userId: string): Promise<UserData | undefined> =>
       enqueueOperation(async () => {
         openStorage = undefined;
@@ -100,6 +100,8 @@ export function createUserStorage(adapters: Adapters) {
         openStorage = undefined;
         await secureStore.deleteItem(SECURE_SESSION_KEY);
       }),
+
+    deleteSharedData: () => enqueueOperation(deleteSharedData),
 
     deleteOwnerData: () =>
       enqueueOperation(async () => {
