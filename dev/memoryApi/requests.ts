@@ -6,8 +6,6 @@ import { buildPendingRequest, buildRequest } from './requestData';
 import { createRequestWriteHandlers } from './requestWrites';
 import { buildUrl, createProblemResponse, slicePage } from './support';
 
-export { buildRequest };
-
 export function createRequestsState() {
   return {
     requests: [

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { buildQueryEntries, type GalleryEntry } from '../entry';
 import { shareLocation } from './branches';
 import { findText, pressButton } from '../../support/page';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { MemoryApi } from '../../../dev/memoryApi';
 import { buildOmbudsmanMessage } from '../../../dev/memoryApi/ombudsman';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { getRelativeInstant } from '../../../dev/memoryApi/support';
 import type { OmbudsmanDetail } from '../../../src/services/api/generated';
 import { buildQueryEntries, type GalleryEntry, LONG_MESSAGE } from '../entry';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { EMAIL_CHANGE_CODE } from '../../../dev/memoryApi/profile';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { buildQueryEntries, type GalleryEntry, LONG_NAME } from '../entry';
 import { fillField, pressButton } from '../../support/page';

@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { addAppointment, buildSlot } from '../../../dev/memoryApi/assessments';
 import { CENTRAL_BRANCH, CONTAGEM_BRANCH } from '../../../dev/memoryApi/branches';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { renderScreen, setIsOnline } from '../../test/renderScreen';
 
 const MANAUS_SLOT = {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOmbudsmanMessage } from '../../../dev/memoryApi/ombudsman';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { renderScreen, setIsOnline } from '../../test/renderScreen';
 
 const MESSAGE_TEXT = 'Meu pedido está parado desde dezembro.';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL_CHANGE_CODE } from '../../../dev/memoryApi/profile';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { SEEDED_USER } from '../../../dev/memoryApi/seededUser';
 import { fillField } from '../../test/formActions';
 import { renderScreen } from '../../test/renderScreen';

@@ -1,7 +1,7 @@
 import { screen, type userEvent } from '@testing-library/react-native';
 
 import type { MemoryApi } from '../../../dev/memoryApi';
-import { buildRequest } from '../../../dev/memoryApi/requests';
+import { buildRequest } from '../../../dev/memoryApi/requestData';
 import { buildContributionPeriod, makeEligibleMan } from '../../../dev/memoryApi/retirement';
 import { makeRetiree } from '../../../dev/memoryApi/statementData';
 import { renderScreen, setIsOnline } from '../../test/renderScreen';
