@@ -3,7 +3,7 @@
 import asyncio
 import enum
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Any, ClassVar, TypeVar
@@ -73,6 +73,7 @@ class Database:
 
     _autocommit_engine: AsyncEngine
     _transaction_engine: AsyncEngine
+    _checkout_semaphore: asyncio.Semaphore
 
     @asynccontextmanager
     async def open(
@@ -97,14 +98,23 @@ class Database:
         )
         self._autocommit_engine = engine
         self._transaction_engine = engine.execution_options(isolation_level="READ COMMITTED")
+        self._checkout_semaphore = asyncio.Semaphore(settings.database_pool_size)
         try:
             yield
         finally:
             await engine.dispose()
 
-    def connect(self) -> AbstractAsyncContextManager[AsyncConnection]:
-        """Check out an autocommit connection."""
-        return self._autocommit_engine.connect()
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Check out an autocommit connection, in order of arrival.
+
+        The pool alone lets a new caller overtake the waiting ones, which then time out under load.
+        """
+        async with AsyncExitStack() as stack:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await stack.enter_async_context(self._checkout_semaphore)
+                connection = await stack.enter_async_context(self._autocommit_engine.connect())
+            yield connection
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
