@@ -12,14 +12,14 @@ export interface DocumentValues extends PhotoValues {
 }
 
 /** How many photos the request accepts now. An answer to a requirement may replace sent ones. */
-export function countAcceptedPhotos({ status, photos }: RequestDetail): number {
+export function countAcceptedPhotos({ status, attachments }: RequestDetail): number {
   if (status === 'pending_requirement') return MAX_PHOTO_COUNT;
-  return isOpenStatus(status) ? MAX_PHOTO_COUNT - photos.length : 0;
+  return isOpenStatus(status) ? MAX_PHOTO_COUNT - attachments.length : 0;
 }
 
 /** How many sent photos must give way to `newPhotoCount` new ones. */
-export function countReplacements({ status, photos }: RequestDetail, newPhotoCount: number) {
-  const excessCount = photos.length + newPhotoCount - MAX_PHOTO_COUNT;
+export function countReplacements({ status, attachments }: RequestDetail, newPhotoCount: number) {
+  const excessCount = attachments.length + newPhotoCount - MAX_PHOTO_COUNT;
   return status === 'pending_requirement' ? Math.max(excessCount, 0) : 0;
 }
 
