@@ -78,6 +78,9 @@ export function createUserStorage(adapters: Adapters) {
         return { cacheEntries: cache.restoredEntries, drafts: drafts?.value ?? {} };
       }),
 
+    /** False after `openUser` failed: the store may then lack drafts that are on the phone. */
+    isOpen: (): boolean => openStorage !== undefined,
+
     saveSession: (session: { userId: string; token: string | undefined }) =>
       enqueueWrite(session.userId, () =>
         secureStore.setItem(SECURE_SESSION_KEY, JSON.stringify(session)),

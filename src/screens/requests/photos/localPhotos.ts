@@ -10,9 +10,9 @@ export function usePhotoOwnerId(): string {
 
 /** Deletes the user's local photos that no draft names. */
 export function deleteUnusedPhotos(): AppThunk<Promise<void>> {
-  return async (_, getState, { adapters }) => {
+  return async (_, getState, { adapters, storage }) => {
     const userId = selectUserId(getState());
-    if (!userId) return;
+    if (!userId || !storage.isOpen()) return;
     const draftPhotoIds = Object.values(getState().drafts).flatMap(({ values }) =>
       listPhotoIds((values as Partial<PhotoValues>).photos ?? {}),
     );
