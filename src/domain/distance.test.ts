@@ -1,7 +1,7 @@
-import { findNearby, formatDistance, measureDistanceKm } from './distance';
+import { findNearbyBranches, formatDistance, measureDistanceKm } from './distance';
 
 /** One degree of latitude is 111.2 km. */
-function buildPlace(lat: number, state = 'MG') {
+function buildBranch(lat: number, state = 'MG') {
   return { lat, lng: 0, state };
 }
 
@@ -16,27 +16,27 @@ it('measures São Paulo to Rio de Janeiro', () => {
   expect(distanceKm).toBeCloseTo(360.7, 0);
 });
 
-it('lists the places within 100 km of any state, nearest first', () => {
-  const places = [buildPlace(0.89), buildPlace(0.91), buildPlace(0.1, 'SP')];
+it('lists the branches within 100 km of any state, nearest first', () => {
+  const branches = [buildBranch(0.89), buildBranch(0.91), buildBranch(0.1, 'SP')];
 
-  const nearby = findNearby(places, { ...ORIGIN, state: 'MG' });
+  const nearby = findNearbyBranches(branches, { ...ORIGIN, state: 'MG' });
 
-  expect(nearby.places.map(({ lat }) => lat)).toEqual([0.1, 0.89]);
+  expect(nearby.branches.map(({ lat }) => lat)).toEqual([0.1, 0.89]);
   expect(nearby.fallbackState).toBeUndefined();
 });
 
 it("falls back to the nearest 5 of the origin's state", () => {
-  const places = [buildPlace(1, 'SP'), ...[7, 6, 5, 4, 3, 2].map((lat) => buildPlace(lat))];
+  const branches = [buildBranch(1, 'SP'), ...[7, 6, 5, 4, 3, 2].map((lat) => buildBranch(lat))];
 
-  const nearby = findNearby(places, { ...ORIGIN, state: 'MG' });
+  const nearby = findNearbyBranches(branches, { ...ORIGIN, state: 'MG' });
 
-  expect(nearby.places.map(({ lat }) => lat)).toEqual([2, 3, 4, 5, 6]);
+  expect(nearby.branches.map(({ lat }) => lat)).toEqual([2, 3, 4, 5, 6]);
 });
 
-it.each([undefined, 'RR'])("uses the nearest place's state when the origin's is %s", (state) => {
-  const places = [buildPlace(2), buildPlace(1, 'SP')];
+it.each([undefined, 'RR'])("uses the nearest branch's state when the origin's is %s", (state) => {
+  const branches = [buildBranch(2), buildBranch(1, 'SP')];
 
-  expect(findNearby(places, { ...ORIGIN, state }).fallbackState).toBe('SP');
+  expect(findNearbyBranches(branches, { ...ORIGIN, state }).fallbackState).toBe('SP');
 });
 
 it.each([

@@ -3,7 +3,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export type WithDistance<Place> = Place & { distanceKm: number };
+export type WithDistance<Branch> = Branch & { distanceKm: number };
 
 export const NEARBY_RANGE_KM = 100;
 
@@ -21,43 +21,48 @@ export function measureDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export function sortByDistance<Place extends Coordinates>(
-  places: readonly Place[],
+export function sortByDistance<Branch extends Coordinates>(
+  branches: readonly Branch[],
   origin: Coordinates,
-): WithDistance<Place>[] {
-  return places
-    .map((place) => ({ ...place, distanceKm: measureDistanceKm(origin, place) }))
+): WithDistance<Branch>[] {
+  return branches
+    .map((branch) => ({ ...branch, distanceKm: measureDistanceKm(origin, branch) }))
     .sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
-function findNearest<Place extends Coordinates>(
-  places: readonly Place[],
+function findNearestBranch<Branch extends Coordinates>(
+  branches: readonly Branch[],
   origin: Coordinates,
-): Place | undefined {
-  const distances = places.map((place) => measureDistanceKm(origin, place));
-  return places[
+): Branch | undefined {
+  const distances = branches.map((branch) => measureDistanceKm(origin, branch));
+  return branches[
     distances.indexOf(distances.reduce((first, second) => Math.min(first, second), Infinity))
   ];
 }
 
 /**
- * Returns the places within NEARBY_RANGE_KM of `origin`, nearest first. If there are none, returns
- * the nearest 5 of `fallbackState`: the origin's state if it has a place, else the nearest place's.
+ * Returns the branches within NEARBY_RANGE_KM of `origin`, nearest first. If there are none, returns
+ * the nearest 5 of `fallbackState`: the origin's state if it has a branch, else the nearest branch's.
  */
-export function findNearby<Place extends Coordinates & { state: string }>(
-  places: readonly Place[],
-  origin: Coordinates & { state?: Place['state'] },
-): { places: WithDistance<Place>[]; fallbackState?: Place['state'] } {
-  const placesInRange = places.filter(
-    (place) => measureDistanceKm(origin, place) <= NEARBY_RANGE_KM,
+export function findNearbyBranches<Branch extends Coordinates & { state: string }>(
+  branches: readonly Branch[],
+  origin: Coordinates & { state?: Branch['state'] },
+): { branches: WithDistance<Branch>[]; fallbackState?: Branch['state'] } {
+  const branchesInRange = branches.filter(
+    (branch) => measureDistanceKm(origin, branch) <= NEARBY_RANGE_KM,
   );
-  if (placesInRange.length > 0) {
-    return { places: sortByDistance(placesInRange, origin) };
+  if (branchesInRange.length > 0) {
+    return { branches: sortByDistance(branchesInRange, origin) };
   }
-  const hasPlaceInState = places.some(({ state }) => state === origin.state);
-  const fallbackState = hasPlaceInState ? origin.state : findNearest(places, origin)?.state;
-  const placesInState = places.filter(({ state }) => state === fallbackState);
-  return { places: sortByDistance(placesInState, origin).slice(0, FALLBACK_COUNT), fallbackState };
+  const hasBranchInState = branches.some(({ state }) => state === origin.state);
+  const fallbackState = hasBranchInState
+    ? origin.state
+    : findNearestBranch(branches, origin)?.state;
+  const branchesInState = branches.filter(({ state }) => state === fallbackState);
+  return {
+    branches: sortByDistance(branchesInState, origin).slice(0, FALLBACK_COUNT),
+    fallbackState,
+  };
 }
 
 /** "1,2 km" below 10 km, and whole kilometres from there on. */

@@ -151,6 +151,12 @@ export const statementsEntries: GalleryEntry[] = [
     expectedText: title,
   })),
   {
+    name: 'statements-no-loans',
+    path: '/statements?type=payroll_loan',
+    arrange: ({ state }) => addSurvivorPension(state),
+    expectedText: 'Bloquear novos empréstimos',
+  },
+  {
     name: 'statements-latest-payment',
     path: '/',
     arrange: arrangeRetiree,

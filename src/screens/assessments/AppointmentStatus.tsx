@@ -46,19 +46,17 @@ export function AppointmentNotice({ appointment }: { appointment: AppointmentVie
   const kind = getNoticeKind(appointment);
   if (!kind) return null;
 
-  const appearance = NOTICE_APPEARANCES[kind];
   const isAgencyChange = kind === 'rescheduledByAgency' || kind === 'cancelledByAgency';
   return (
-    <Notice
-      {...appearance}
-      title={t(`assessments.notice.${kind}.title`)}
-      message={t(`assessments.notice.${kind}.message`)}
-    >
+    <>
+      <Notice
+        {...NOTICE_APPEARANCES[kind]}
+        title={t(`assessments.notice.${kind}.title`)}
+        message={t(`assessments.notice.${kind}.message`)}
+      />
       {isAgencyChange && appointment.changeMessage !== null && (
-        <AppText tone={appearance.tone}>
-          {t('assessments.notice.reason', { reason: appointment.changeMessage })}
-        </AppText>
+        <AppText>{t('assessments.notice.reason', { reason: appointment.changeMessage })}</AppText>
       )}
-    </Notice>
+    </>
   );
 }

@@ -55,15 +55,16 @@ export function ChangeBookingCard({ appointment }: { appointment: AppointmentVie
           time: formatLocalTime(deadline),
         })}
       </AppText>
-      <Button
-        variant="outlined"
-        icon="edit-calendar"
-        label={t('assessments.detail.reschedule')}
-        isDisabled={!isOnline}
-        onPress={() =>
-          navigation.navigate('AssessmentTime', { requestId, serviceName, appointmentId, branch })
-        }
-      />
+      {isOnline && (
+        <Button
+          variant="outlined"
+          icon="edit-calendar"
+          label={t('assessments.detail.reschedule')}
+          onPress={() =>
+            navigation.navigate('AssessmentTime', { requestId, serviceName, appointmentId, branch })
+          }
+        />
+      )}
       <SubmitButton
         variant="danger"
         mutation={cancellation}

@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
 import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
@@ -19,6 +20,17 @@ import { CalendarDay, VisibleRangeContext } from './CalendarDay';
 
 const MONTH_PATTERN = 'yyyy-MM-01';
 
+/** The weeks of `month` from its first free day to its last, so that the times fit below them. */
+function getVisibleRange(month: string, freeDates: string[]) {
+  const dates = freeDates.filter((date) => formatDate(date, MONTH_PATTERN) === month);
+  const firstDay = startOfWeek(new UTCDate(dates[0] ?? month));
+  const lastDay = endOfWeek(new UTCDate(dates.at(-1) ?? endOfMonth(new UTCDate(month))));
+  return {
+    firstDate: formatDate(firstDay, DATE_PATTERNS.iso),
+    lastDate: formatDate(lastDay, DATE_PATTERNS.iso),
+  };
+}
+
 interface FreeDayCalendarProps {
   /** In ascending order. */
   freeDates: string[];
@@ -35,11 +47,6 @@ export function FreeDayCalendar({ freeDates, selectedDate, onSelect }: FreeDayCa
     formatDate(addMonths(new UTCDate(month), offset), MONTH_PATTERN);
   const monthName = capitalizeText(formatDate(month, DATE_PATTERNS.monthYear));
   useAnnouncement(monthName);
-  // Without the weeks before and after the free days, the times fit on the screen too.
-  const visibleRange = {
-    firstDate: formatDate(startOfWeek(new UTCDate(freeDates[0] ?? month)), DATE_PATTERNS.iso),
-    lastDate: formatDate(endOfWeek(new UTCDate(freeDates.at(-1) ?? month)), DATE_PATTERNS.iso),
-  };
 
   return (
     <Card style={styles.card}>
@@ -60,7 +67,7 @@ export function FreeDayCalendar({ freeDates, selectedDate, onSelect }: FreeDayCa
           onPress={() => setMonth(getAdjacentMonth(1))}
         />
       </Row>
-      <VisibleRangeContext value={visibleRange}>
+      <VisibleRangeContext value={getVisibleRange(month, freeDates)}>
         <Calendar
           // A new instance for each month: on a change of month, the library announces it in English.
           key={month}
@@ -102,7 +109,7 @@ function WeekdayInitials() {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Row aria-hidden gap="none">
+    <Row aria-hidden gap="none" style={styles.weekdays}>
       {Array.from(t('assessments.booking.weekdayInitials')).map((initial, index) => (
         <Caption key={index} isCentered isSizeCapped style={styles.cell}>
           {initial}
@@ -116,6 +123,7 @@ const useStyles = createStyles(() => ({
   // Seven touch targets need nearly the whole width.
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   cell: { flex: 1 },
+  weekdays: { paddingBottom: spacing.xs },
   legend: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   arrow: {
     width: size.touchTarget,

@@ -101,9 +101,10 @@ function TimeChoice({ slots, slot, onChange }: SlotSelectionProps & { slots: Slo
       ) : (
         <ChoiceTiles {...choiceProps} columnCount={3} />
       )}
-      <Caption>{t('assessments.booking.rules')}</Caption>
-      {slot && !isChangeable(slot, getCurrentTime()) && (
+      {slot && !isChangeable(slot, getCurrentTime()) ? (
         <Notice tone="warning" icon="schedule" message={t('assessments.booking.shortNotice')} />
+      ) : (
+        <Caption>{t('assessments.booking.rules')}</Caption>
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { MessageView } from '../../components/MessageView';
 import { Notice } from '../../components/Notice';
 import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
-import { findNearby, NEARBY_RANGE_KM } from '../../domain/distance';
+import { findNearbyBranches, NEARBY_RANGE_KM } from '../../domain/distance';
 import { STATE_NAMES } from '../../domain/states';
 import { type BranchView, useListBranchesQuery } from '../../services/api/generated';
 import { BranchCard } from './BranchCard';
@@ -54,11 +54,11 @@ function NearbyBranches({ branches, onRefresh }: NearbyBranchesProps) {
   const { t } = useTranslation();
   const searchOrigin = useSearchOrigin();
   const { origin } = searchOrigin;
-  const nearby = useMemo(() => origin && findNearby(branches, origin), [branches, origin]);
+  const nearby = useMemo(() => origin && findNearbyBranches(branches, origin), [branches, origin]);
 
   return (
     <CardList
-      data={nearby?.places}
+      data={nearby?.branches}
       keyExtractor={(branch) => branch.id}
       renderItem={({ item }) => <BranchCard branch={item} />}
       onRefresh={onRefresh}

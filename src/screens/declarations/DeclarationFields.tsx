@@ -12,10 +12,11 @@ import { Notice } from '../../components/Notice';
 import { convertTypedDate, formatDate } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
 import {
-  formatBenefit,
+  formatBenefitNumber,
   getLastDeclarableDate,
   suggestDeclarationPeriod,
 } from '../../domain/statements/benefits';
+import { spellDigits } from '../../domain/text';
 import type { BenefitRecord, DeclarationInput } from '../../services/api/generated';
 import { getToday } from '../../services/clock';
 import { BenefitStatusBadge } from './BenefitStatusBadge';
@@ -61,10 +62,20 @@ export function DeclarationFields({ form, benefits }: DeclarationFieldsProps) {
             name="benefitId"
             label={t('declarations.form.benefit')}
             isLabelHidden
-            options={benefits.map((option) => ({ value: option.id, label: formatBenefit(option) }))}
+            options={benefits.map(({ id, kind, number }) => ({
+              value: id,
+              label: `${kind}\n${formatBenefitNumber(number)}`,
+            }))}
           />
         ) : (
-          <AppText>{formatBenefit(benefit)}</AppText>
+          <>
+            <AppText variant="bodyMedium">{benefit.kind}</AppText>
+            <ValueRow
+              label={t('declarations.benefitNumber')}
+              value={formatBenefitNumber(benefit.number)}
+              spokenValue={spellDigits(benefit.number)}
+            />
+          </>
         )}
         <ValueRow
           label={t('declarations.monthlyAmount')}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { MessageView } from '../../components/MessageView';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,7 @@ import {
   useMarkNotificationsReadThroughMutation,
 } from '../../services/api/generated';
 import { useListInboxPagesInfiniteQuery } from '../../services/api/notifications';
+import { useIsOnline } from '../../store/hooks';
 import { InboxCard } from './InboxCard';
 import { useOpenSubject } from './useOpenSubject';
 
@@ -22,13 +22,14 @@ export function InboxScreen() {
   const unreadCount = useCountUnreadNotificationsQuery().data?.count;
   const { openEntry } = useOpenSubject();
   const newestEntry = query.currentData?.pages[0]?.items[0];
+  const canMarkAllRead = useIsOnline() && Boolean(unreadCount) && newestEntry !== undefined;
 
   return (
     <Screen
       title={t('inbox.title')}
       subtitle={unreadCount === undefined ? undefined : t('inbox.unread', { count: unreadCount })}
       isScrollable={false}
-      footer={unreadCount && newestEntry && <MarkAllReadButton newestId={newestEntry.id} />}
+      footer={canMarkAllRead && <MarkAllReadButton newestId={newestEntry.id} />}
     >
       <PagedList
         query={query}
@@ -43,18 +44,17 @@ function MarkAllReadButton({ newestId }: { newestId: string }) {
   const { t } = useTranslation();
   const [markReadThrough, { isLoading }] = useMarkNotificationsReadThroughMutation();
 
-  // SubmitButton's own failure notice is worded for a form.
   const markAllRead = async () => {
     const { error } = await markReadThrough({ notificationId: newestId });
     if (error) showToast({ tone: 'danger', title: t('inbox.markAllReadFailed') });
   };
 
   return (
-    <SubmitButton
+    <Button
       variant="outlined"
       icon="done-all"
       label={t('inbox.markAllRead')}
-      mutation={{ isLoading }}
+      isBusy={isLoading}
       onPress={markAllRead}
     />
   );

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { DividedList, ValueRow } from '../../components/ListRow';
+import { useIsCompact } from '../../components/useIsCompact';
 import { redactCpf } from '../../domain/cpf';
 import { formatDate } from '../../domain/dates';
 import { STATE_NAMES } from '../../domain/states';
@@ -16,6 +17,7 @@ import { size } from '../../theme';
 export function PersonalDataCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { fullName, socialName, birthDate, motherName, birthState } = profile;
   const cpf = redactCpf(profile.cpf);
   const notRecorded = t('profile.personal.notRecorded');
@@ -23,7 +25,7 @@ export function PersonalDataCard({ profile }: { profile: Profile }) {
   return (
     <Card
       title={t('profile.personal.title')}
-      aside={<Icon name="lock" size={size.smallIcon} color="textSecondary" />}
+      aside={!isCompact && <Icon name="lock" size={size.smallIcon} color="textSecondary" />}
     >
       <DividedList>
         {socialName && <ValueRow label={t('profile.personal.socialName')} value={socialName} />}

@@ -114,7 +114,7 @@ export function RetirementApplicationScreen({
           message={t('retirement.application.simulationExcluded')}
         />
       )}
-      <EstimateLimits />
+      {!record.isRetired && <EstimateLimits />}
     </ApplicationStep>
   );
 }

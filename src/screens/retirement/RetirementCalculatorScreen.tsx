@@ -86,9 +86,15 @@ function Calculator({ record }: { record: RetirementRecord }) {
       <RecordIssuesCard recordedPeriods={record.periods} input={input} />
       <PeriodsCard today={record.today} periods={input.periods}>
         {simulation && (
-          <Notice tone="info" icon="science" title={simulation.effect} message={simulation.dates}>
-            <Caption tone="info">{t('retirement.simulation.caveat')}</Caption>
-          </Notice>
+          <>
+            <Notice
+              tone="info"
+              icon="science"
+              title={simulation.effect}
+              message={simulation.dates}
+            />
+            <Caption>{t('retirement.simulation.caveat')}</Caption>
+          </>
         )}
         <Button
           variant="outlined"
@@ -97,15 +103,19 @@ function Calculator({ record }: { record: RetirementRecord }) {
           onPress={() => navigation.navigate('SimulatedPeriod')}
         />
       </PeriodsCard>
-      <Card>
-        <ListRow
-          icon="compare-arrows"
-          title={t('retirement.rules.link')}
-          description={t('retirement.rules.linkDetail')}
-          onPress={() => navigation.navigate('RetirementRules')}
-        />
-      </Card>
-      <EstimateLimits />
+      {estimate && (
+        <>
+          <Card>
+            <ListRow
+              icon="compare-arrows"
+              title={t('retirement.rules.link')}
+              description={t('retirement.rules.linkDetail')}
+              onPress={() => navigation.navigate('RetirementRules')}
+            />
+          </Card>
+          <EstimateLimits />
+        </>
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { DraftOffer } from '../../components/form/DraftOffer';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { useAppForm } from '../../components/form/useAppForm';
 import { useFormDraft } from '../../components/form/useFormDraft';
+import { MessageView } from '../../components/MessageView';
 import { QueryStateView } from '../../components/QueryStateView';
 import { StaleDataNotice } from '../../components/StaleDataNotice';
 import { findRecordIssues } from '../../domain/retirement/recordIssues';
@@ -69,7 +70,15 @@ function PeriodReviewForm({ serviceCode, periods, query }: PeriodReviewFormProps
       footer={<Button label={t('common.continue')} onPress={openRequestForm} />}
     >
       <StaleDataNotice query={query} />
-      <AppText>{t(`retirement.review.${periods.length > 0 ? 'intro' : 'noPeriods'}`)}</AppText>
+      {periods.length > 0 ? (
+        <AppText>{t('retirement.review.intro')}</AppText>
+      ) : (
+        <MessageView
+          icon="work-history"
+          title={t('retirement.noPeriods.title')}
+          message={t('retirement.review.noPeriods')}
+        />
+      )}
       {periods.map((period) => (
         <PeriodVerdictCard
           key={period.id}

@@ -5,7 +5,7 @@ import { Column, Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { type Duration, isZeroDuration } from '../../domain/retirement/calendar';
 import type { RuleEstimate } from '../../domain/retirement/estimateRetirement';
-import { createStyles } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { describeMinimumAge } from './describeEstimate';
 import { describeDuration, describeMissingTime } from './describePeriod';
 
@@ -76,19 +76,22 @@ function Condition({ label, status, held, required, fraction }: ConditionProps) 
 
   return (
     <Column gap="xs" accessible role="group" aria-label={spokenText}>
-      <Row spreads gap="sm">
+      <Row spreads gap="none" style={styles.row}>
         <AppText variant="bodyMedium">{label}</AppText>
+        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
+      </Row>
+      {required !== null && <ProgressBar fraction={fraction} tone={tone} />}
+      <Row spreads gap="none" style={styles.row}>
+        <Caption style={styles.text}>{heldText}</Caption>
         <AppText variant="bodyBold" tone={tone} style={styles.text}>
           {status}
         </AppText>
-      </Row>
-      {required !== null && <ProgressBar fraction={fraction} tone={tone} />}
-      <Row spreads gap="sm" style={styles.figures}>
-        <Caption style={styles.text}>{heldText}</Caption>
-        {requiredText !== null && <Caption style={styles.text}>{requiredText}</Caption>}
       </Row>
     </Column>
   );
 }
 
-const useStyles = createStyles(() => ({ text: { flexShrink: 1 }, figures: { rowGap: 0 } }));
+const useStyles = createStyles(() => ({
+  text: { flexShrink: 1 },
+  row: { columnGap: spacing.sm, rowGap: 0 },
+}));

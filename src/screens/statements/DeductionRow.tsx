@@ -86,7 +86,7 @@ export function DeductionRow({ deduction }: { deduction: Deduction }) {
 
 const useStyles = createStyles(({ tones }) => ({
   text: { flexShrink: 1 },
-  note: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NOTE_WIDTH },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NOTE_WIDTH, paddingVertical: spacing.xs },
   newDeduction: {
     marginTop: spacing.xs,
     paddingHorizontal: spacing.md,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HelpLineButton } from '../../components/HelpLineButton';
 import type { IconName } from '../../components/Icon';
 import { MessageView } from '../../components/MessageView';
 import type { StatementType } from '../../services/api/generated';
@@ -16,7 +17,12 @@ const ICONS: Record<EmptyCase, IconName> = {
   range: 'event-busy',
 };
 
-export function EmptyStatement({ emptyCase }: { emptyCase: EmptyCase }) {
+interface EmptyStatementProps {
+  emptyCase: EmptyCase;
+  hasBenefit: boolean;
+}
+
+export function EmptyStatement({ emptyCase, hasBenefit }: EmptyStatementProps) {
   const { t } = useTranslation();
   return (
     <MessageView
@@ -25,6 +31,8 @@ export function EmptyStatement({ emptyCase }: { emptyCase: EmptyCase }) {
       message={t(`statements.empty.${emptyCase}.message`)}
     >
       {emptyCase === 'contribution' && <ServiceButton serviceCode="correct_employment_record" />}
+      {emptyCase === 'payroll_loan' && hasBenefit && <ServiceButton serviceCode="loan_block" />}
+      {emptyCase !== 'range' && <HelpLineButton />}
     </MessageView>
   );
 }

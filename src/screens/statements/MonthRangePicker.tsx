@@ -9,6 +9,7 @@ import { Select } from '../../components/form/Select';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { useIsCompact } from '../../components/useIsCompact';
 import {
   countMonths,
   formatMonth,
@@ -109,11 +110,13 @@ interface MonthSelectProps {
 function MonthSelect({ end, value, years, onChange }: MonthSelectProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const year = value.slice(0, 4);
   const months = listMonths({ first: `${year}-01`, last: `${year}-12` });
+  const Container = isCompact ? Column : Row;
   return (
-    <Row wraps gap="sm">
-      <Column style={styles.month}>
+    <Container gap="sm">
+      <Column style={!isCompact && styles.month}>
         <Select
           label={t(`statements.rangePicker.${end}Month`)}
           options={months.map((month) => ({
@@ -124,7 +127,7 @@ function MonthSelect({ end, value, years, onChange }: MonthSelectProps) {
           onChange={(month) => month && onChange(month)}
         />
       </Column>
-      <Column style={styles.year}>
+      <Column style={!isCompact && styles.year}>
         <Select
           label={t(`statements.rangePicker.${end}Year`)}
           options={years.map((option) => ({ value: option, label: option }))}
@@ -132,12 +135,12 @@ function MonthSelect({ end, value, years, onChange }: MonthSelectProps) {
           onChange={(chosenYear) => chosenYear && onChange(chosenYear + value.slice(4))}
         />
       </Column>
-    </Row>
+    </Container>
   );
 }
 
 const useStyles = createStyles(() => ({
   card: { paddingVertical: spacing.sm },
-  month: { flexGrow: 3, flexBasis: 150 },
-  year: { flexGrow: 2, flexBasis: 110 },
+  month: { flex: 3 },
+  year: { flex: 2 },
 }));

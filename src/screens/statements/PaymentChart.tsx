@@ -12,6 +12,8 @@ import { createStyles, spacing } from '../../theme';
 const CHART_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 2;
 const MAX_LABELLED_BAR_COUNT = 6;
+/** With more bars, a gap would be narrower than a pixel. */
+const MAX_SPACED_BAR_COUNT = 36;
 const MAX_SPOKEN_MONTH_COUNT = 12;
 
 interface PaymentChartProps {
@@ -55,6 +57,7 @@ export function PaymentChart({ range, payments }: PaymentChartProps) {
               <View
                 style={[
                   styles.bar,
+                  months.length <= MAX_SPACED_BAR_COUNT && styles.spacedBar,
                   { height: Math.max(height, MIN_BAR_HEIGHT) },
                   month === range.last && styles.lastBar,
                 ]}
@@ -84,7 +87,8 @@ export function PaymentChart({ range, payments }: PaymentChartProps) {
 const useStyles = createStyles(({ colors }) => ({
   bars: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center' },
-  bar: { width: '80%', borderRadius: spacing.xs + 2, backgroundColor: colors.chart },
+  bar: { width: '100%', backgroundColor: colors.chart },
+  spacedBar: { width: '80%', borderRadius: spacing.xs + 2 },
   lastBar: { backgroundColor: colors.primary },
   label: { flex: 1 },
 }));

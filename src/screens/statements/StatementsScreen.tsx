@@ -68,7 +68,14 @@ export function StatementsScreen({ route: { params }, navigation }: RouteProps<'
         />
       )}
       <QueryStateView query={query}>
-        {() => content?.summary ?? <EmptyStatement emptyCase={availableRange ? 'range' : type} />}
+        {() =>
+          content?.summary ?? (
+            <EmptyStatement
+              emptyCase={availableRange ? 'range' : type}
+              hasBenefit={benefit !== undefined}
+            />
+          )
+        }
       </QueryStateView>
     </Column>
   );
