@@ -51,6 +51,14 @@ describe('detail', () => {
     expect(await screen.findByText('Falta só a assinatura.')).toBeOnTheScreen();
   });
 
+  it("shows an approval's message once, above the timeline", async () => {
+    await renderRequest(moveRequest(buildRequest(), 'approved', { message: 'Pagamos no dia 5.' }));
+
+    const texts = await screen.findAllByText(/^(Pagamos no dia 5.|Andamento)$/);
+
+    expect(texts.map(({ props }) => props.children)).toEqual(['Pagamos no dia 5.', 'Andamento']);
+  });
+
   it('explains a cancellation that came too late', async () => {
     const request = buildRequest();
     const { user } = await renderRequest(request);

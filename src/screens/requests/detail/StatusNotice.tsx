@@ -10,13 +10,14 @@ import type { DenialView, RequestDetail, RequirementView } from '../../../servic
 import { getToday } from '../../../services/clock';
 import type { Tone } from '../../../theme';
 import { REQUEST_STATUS_BADGES } from '../requestStatus';
+import { findCurrentMove } from './timelineSteps';
 
 const APPEAL_SERVICE_CODE = 'appeal';
 
 /** Where the request stands, and what the user has to do about it. */
 export function StatusNotice({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
-  const { id, status, requirement, denial } = request;
+  const { id, status, events, requirement, denial } = request;
   // RequestAssessmentCard shows the booking in its place.
   if (status === 'assessment_scheduled') {
     return null;
@@ -32,6 +33,9 @@ export function StatusNotice({ request }: { request: RequestDetail }) {
       message={hasMessage ? t(`requests.detail.noticeMessage.${status}`) : undefined}
     >
       {requirement && <Requirement requestId={id} requirement={requirement} />}
+      {status === 'approved' && (
+        <AgencyMessage tone="success">{findCurrentMove(events)?.message}</AgencyMessage>
+      )}
       {denial && <Denial requestId={id} denial={denial} />}
     </Notice>
   );

@@ -33,13 +33,19 @@ function describeEventOrigin({ at, author }: RequestEventView): string {
   return `${day}, ${time} · ${t(`requests.timeline.author.${author}`)}`;
 }
 
-function buildPastSteps({ events, requirement, denial }: RequestDetail): TimelineStep[] {
-  const currentMove = events.filter(({ kind }) => kind === 'status_changed').at(-1);
+/** The event that gave the request its status. */
+export function findCurrentMove(events: RequestEventView[]): RequestEventView | undefined {
+  return events.filter(({ kind }) => kind === 'status_changed').at(-1);
+}
+
+function buildPastSteps({ status, events, requirement, denial }: RequestDetail): TimelineStep[] {
+  const currentMove = findCurrentMove(events);
   return events.map((event) => {
     const isCurrent = event === currentMove && event.status !== 'submitted';
     const pastMarker = event.kind === 'message_added' ? MESSAGE_MARKER : DONE_MARKER;
     const { tone, icon } = isCurrent ? REQUEST_STATUS_BADGES[event.status] : pastMarker;
-    const isMessageOnTop = isCurrent && (requirement !== null || denial !== null);
+    const isMessageOnTop =
+      isCurrent && (requirement !== null || denial !== null || status === 'approved');
     return {
       id: event.id,
       tone,
