@@ -84,6 +84,8 @@ const useStyles = createStyles(({ colors }) => ({
     maxHeight: '92%',
     marginHorizontal: spacing.xl,
     borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   compactDialog: { marginHorizontal: spacing.md },

@@ -19,7 +19,10 @@ export function CardList<Item>({ onRefresh, ...listProps }: CardListProps<Item>)
         ItemSeparatorComponent={Separator}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponentStyle={styles.footer}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: insets.bottom + spacing.lg,
+        }}
         // New rows arrive at the top, and must be seen.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -39,5 +42,5 @@ const useStyles = createStyles(() => ({
   container: { flex: 1, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
   separator: { height: spacing.md },
   header: { paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.lg },
+  footer: { paddingTop: spacing.md },
 }));

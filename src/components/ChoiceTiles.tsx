@@ -4,6 +4,7 @@ import { createStyles, radius, size, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 export interface Option<Value extends string = string> {
   value: Value;
@@ -29,7 +30,10 @@ export function ChoiceTiles<Value extends string>({
   columnCount = 1,
 }: ChoiceTilesProps<Value>) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const isList = columnCount === 1;
+  // The tiles of an incomplete last row stay in their columns.
+  const canGrow = isCompact || columnCount < 3 || options.length % columnCount === 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -43,12 +47,12 @@ export function ChoiceTiles<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.tile,
-              { minWidth: MIN_TILE_WIDTHS[columnCount] },
+              { minWidth: MIN_TILE_WIDTHS[columnCount], flexGrow: canGrow ? 1 : 0 },
               isList && styles.listTile,
               isSelected && styles.selectedTile,
             ]}
           >
-            {isList && (
+            {isList && !isCompact && (
               <Icon name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'} />
             )}
             {columnCount === 2 && isSelected && <Icon name="check" size={size.smallIcon} />}
@@ -69,7 +73,6 @@ export function ChoiceTiles<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
     maxWidth: '100%',
     minHeight: size.button,
     flexDirection: 'row',

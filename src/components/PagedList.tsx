@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { QueryState } from '../services/api/queryState';
+import { createStyles, spacing } from '../theme';
 import { CardList } from './CardList';
 import { SizeCapContext } from './fontScaling';
 import { QueryStateView } from './QueryStateView';
@@ -27,12 +28,17 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
 }: PagedListProps<Item>) {
+  const styles = useStyles();
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.currentData?.pages.flatMap((page) => page.items) ?? [];
 
   if (items.length === 0) {
     return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        refreshControl={refreshControl}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         <QueryStateView query={query}>{() => empty}</QueryStateView>
       </ScrollView>
     );
@@ -58,3 +64,14 @@ export function PagedList<Item extends { id: string }>({
     </>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // Reaches the page's edges, so that it does not cut the card's shadow.
+  scroller: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+}));
