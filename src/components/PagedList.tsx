@@ -34,13 +34,15 @@ export function PagedList<Item extends { id: string }>({
 
   if (items.length === 0) {
     return (
-      <ScrollView
-        refreshControl={refreshControl}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
-        <QueryStateView query={query}>{() => empty}</QueryStateView>
-      </ScrollView>
+      <View style={styles.container}>
+        <ScrollView
+          refreshControl={refreshControl}
+
+          contentContainerStyle={styles.content}
+        >
+          <QueryStateView query={query}>{() => empty}</QueryStateView>
+        </ScrollView>
+      </View>
     );
   }
 
@@ -66,8 +68,8 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const useStyles = createStyles(() => ({
-  // Reaches the page's edges, so that it does not cut the card's shadow.
-  scroller: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+  // Reaches the page's edges, so that the scroll view does not cut the card's shadow.
+  container: { flex: 1, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
   content: {
     flexGrow: 1,
     gap: spacing.md,
