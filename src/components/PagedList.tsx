@@ -35,11 +35,7 @@ export function PagedList<Item extends { id: string }>({
   if (items.length === 0) {
     return (
       <View style={styles.container}>
-        <ScrollView
-          refreshControl={refreshControl}
-
-          contentContainerStyle={styles.content}
-        >
+        <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
           <QueryStateView query={query}>{() => empty}</QueryStateView>
         </ScrollView>
       </View>
