@@ -97,6 +97,18 @@ it('removes a device from the list once it is signed out', async () => {
   expect(await screen.findByText('Nenhum outro aparelho está na sua conta.')).toBeOnTheScreen();
 });
 
+it('loads the devices again after a failure', async () => {
+  const { api, user } = await renderScreen('Security', {
+    arrange: ({ api }) => api.setFault({ path: '/devices', status: 500 }),
+  });
+  const retryButton = await screen.findByRole('button', { name: /Toque para tentar de novo/ });
+  api.setFault(undefined);
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Samsung Galaxy A14')).toBeOnTheScreen();
+});
+
 it('shares the export as a JSON file', async () => {
   const context = await renderScreen('ExportData');
   const { sharedTextFiles } = context.adapters.documents;

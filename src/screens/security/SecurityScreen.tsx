@@ -3,25 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DividedList, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { QueryStateView } from '../../components/QueryStateView';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
 import type { RouteProps } from '../../navigation/types';
 import { useListDevicesQuery } from '../../services/api/generated';
-import { useIsOnline } from '../../store/hooks';
 import { BiometricsRow } from './BiometricsRow';
-import { DevicesCard } from './DevicesCard';
+import { DevicesSection } from './DevicesSection';
 
 export function SecurityScreen({ navigation }: RouteProps<'Security'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const devices = useListDevicesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const devicesQuery = useListDevicesQuery(undefined, { refetchOnMountOrArgChange: true });
 
   return (
     <Screen
       title={t('security.title')}
       subtitle={t('security.subtitle')}
-      onRefresh={devices.refetch}
+      onRefresh={devicesQuery.refetch}
     >
       <Card title={t('security.accessTitle')}>
         <DividedList>
@@ -34,15 +30,7 @@ export function SecurityScreen({ navigation }: RouteProps<'Security'>) {
           <BiometricsRow />
         </DividedList>
       </Card>
-      {isOnline || devices.currentData ? (
-        <QueryStateView query={devices} skeleton={<SkeletonCards cardCount={1} />}>
-          {(deviceList) => <DevicesCard devices={deviceList} />}
-        </QueryStateView>
-      ) : (
-        <Card title={t('security.devices.title')}>
-          <Notice tone="neutral" icon="wifi-off" message={t('security.devices.offline')} />
-        </Card>
-      )}
+      <DevicesSection query={devicesQuery} />
       <Card title={t('security.dataTitle')}>
         <DividedList>
           <ListRow

@@ -19,12 +19,13 @@ async function renderRetireeStatement(type: StatementType) {
   return context;
 }
 
-/** Opens the select's wheel on iOS, and fires the change event of the native picker. */
+/** Fires the change event of the native picker. On iOS, it opens and closes the wheel's dialog. */
 function selectOption(label: string, value: string | undefined) {
   const wheelButton = screen.queryByRole('button', { name: new RegExp(`^${label}: `) });
   if (wheelButton) fireEvent.press(wheelButton);
   const picker = screen.UNSAFE_getAllByProps({ prompt: label })[0];
   if (picker) fireEvent(picker, 'valueChange', value);
+  if (wheelButton) fireEvent.press(screen.getByRole('button', { name: 'Pronto' }));
 }
 
 it('marks only the deduction that is new', async () => {
