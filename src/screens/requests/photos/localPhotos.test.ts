@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { SEEDED_SESSION } from '../../../../dev/memoryApi/seededUser';
 import { startSession } from '../../../services/session/lifecycle';
 import { signIn } from '../../../test/signedInStore';
@@ -19,7 +17,7 @@ it('deletes a photo that no draft names', async () => {
 it('deletes nothing when the stored drafts could not be read', async () => {
   const { adapters, store } = await signIn();
   await adapters.photos.storePhoto(SEEDED_SESSION.userId, SOURCE_URI);
-  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  adapters.secureStore.getItem = () => Promise.reject(new Error('Keystore is busy'));
   await store.dispatch(startSession(SEEDED_SESSION));
 
   await store.dispatch(deleteUnusedPhotos());
