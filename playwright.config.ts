@@ -1,3 +1,4 @@
+import os from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -11,7 +12,7 @@ export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(os.availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
