@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -5,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Header, Request, Response
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
+from starlette.types import Message
 
 from amparo.database import ReadConnection
 from amparo.errors import (
@@ -36,6 +38,23 @@ PHOTO_REQUEST_BODY = {
 }
 
 router = APIRouter(tags=["uploads"])
+chunk_lock = asyncio.Lock()
+
+
+def pace_request_body(request: Request) -> Request:
+    """Let the process parse one chunk of all its uploads in each event loop iteration.
+
+    Otherwise every iteration parses a chunk of each upload, and a burst delays all other requests.
+    The lock is not held while a chunk is awaited, so a slow client delays nobody.
+    """
+
+    async def receive_chunk() -> Message:
+        message = await request.receive()
+        async with chunk_lock:
+            await asyncio.sleep(0)
+        return message
+
+    return Request(request.scope, receive_chunk)
 
 
 async def receive_photo(request: Request) -> bytes:
@@ -63,7 +82,7 @@ async def create_upload(
 ) -> UploadReceipt:
     """Store one JPEG or PNG photo of up to 5 MB, for a request to name within a day."""
     await UPLOAD_THROTTLE.count_attempt(str(caller.user_id))
-    content = await receive_photo(request)
+    content = await receive_photo(pace_request_body(request))
     return await store_upload(
         person_id=caller.user_id, idempotency_key=idempotency_key, content=content
     )
