@@ -12,6 +12,8 @@ declare global {
 const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const config = readConfig(globalThis.AMPARO_API_URL ?? `http://${metroHost}:8000`);
 
+// A development bundle resolves both modules. That is the only use of @lottiefiles/dotlottie-react,
+// which lottie-react-native imports in a browser.
 /* eslint-disable @typescript-eslint/no-require-imports -- Each module fails to load on the other platform. */
 const { createAdapters }: typeof import('./phoneAdapters') =
   Platform.OS === 'web' ? require('./previewAdapters') : require('./phoneAdapters');
