@@ -9,7 +9,7 @@ import { runScript } from '../dev/scripts/runScript';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
 /** Android bytecode plus assets. */
-const MAX_ANDROID_BYTES = 6_600_000;
+const MAX_ANDROID_BYTES = 6_200_000;
 const PLATFORMS = ['android', 'ios'] as const;
 // React Native ships no Hermes compiler for Linux on Arm.
 const CAN_COMPILE_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64');
