@@ -6,7 +6,7 @@ import { runScript } from '../dev/scripts/runScript';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
 async function exportDevelopmentBundle(directory: string): Promise<void> {
-  const args = ['export', 'dev', '--dev', '--platform', 'web', '--output-dir', directory];
+  const args = ['export', '--dev', '--platform', 'web', '--output-dir', directory, 'dev'];
   await runCommand(buildExpoCommand(args));
 }
 
